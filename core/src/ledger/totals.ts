@@ -1,0 +1,74 @@
+import type {ReportTotals, Vault, VaultMovement} from '../api/records';
+import {tableOf} from '../tableOf';
+import {type Day, daysOf, type Period} from '../text/calendar';
+import {amountOf, type Asset, ASSETS, type Balances, balancesFrom, NO_BALANCES} from './assets';
+import {type Decimal, exact, negate, sum} from './decimal';
+import type {Effect} from './effects';
+import {type Line, lineAmount, RECEIPT_TYPES, type ReceiptType} from './lines';
+import type {Booking} from './receipts';
+
+/** One figure of some effects, added up by asset. */
+export function totalOf(effects: Effect[], figure: 'in' | 'out' | 'net' | 'dip'): Balances {
+  const total = {...NO_BALANCES};
+  for (const effect of effects)
+    total[effect.asset] = amountOf(effect.asset, exact(total[effect.asset]).plus(effect[figure]));
+  return total;
+}
+
+/** Only brings and takes cross the counter; converts and transfers change who is owed what. */
+export const stockMovedBy = ({type, effects}: Pick<Booking, 'type' | 'effects'>): Balances =>
+  type === 'bring' || type === 'take' ? totalOf(effects, 'net') : NO_BALANCES;
+
+export const addBalances = (a: Balances, b: Balances): Balances =>
+  balancesFrom(asset => exact(a[asset]).plus(b[asset]));
+
+/** The shop's own stock coming in or going out. Stock may fall below zero: that is flagged, never blocked. */
+export const ownStockMovedBy = (movement: Line & Pick<VaultMovement, 'direction'>): Balances => ({
+  ...NO_BALANCES,
+  [movement.asset]: movement.direction === 'in' ? lineAmount(movement) : negate(lineAmount(movement)),
+});
+
+export const vaultOf = (stock: Balances, liabilities: Balances): Vault => ({
+  assets: tableOf(ASSETS, asset => ({
+    stock: stock[asset],
+    liabilities: liabilities[asset],
+    net: amountOf(asset, exact(stock[asset]).minus(liabilities[asset])),
+  })),
+});
+
+/** Receipts and reversals of one type on one day, added up. Reversals add negative amounts and no count. */
+export interface DayTotal {
+  day: Day;
+  type: ReceiptType;
+  count: number;
+  in: Balances;
+  out: Balances;
+}
+
+export function reportTotalsOf(
+  period: Period,
+  rows: DayTotal[],
+  owed: {opening: Balances; closing: Balances},
+): ReportTotals {
+  const count = (some: DayTotal[]) => some.reduce((total, row) => total + row.count, 0);
+  const sides = <Row>(asset: Asset, some: Row[], amount: (row: Row, side: 'in' | 'out') => Decimal) =>
+    tableOf(['in', 'out'], side => amountOf(asset, sum(some.map(row => amount(row, side)))));
+
+  const byType = tableOf(RECEIPT_TYPES, type => {
+    const ofType = rows.filter(row => row.type === type);
+    return {
+      count: count(ofType),
+      assets: tableOf(ASSETS, asset => sides(asset, ofType, (row, side) => row[side][asset])),
+    };
+  });
+  return {
+    ...period,
+    byType,
+    byAsset: tableOf(ASSETS, asset => ({
+      opening: owed.opening[asset],
+      ...sides(asset, Object.values(byType), (row, side) => row.assets[asset][side]),
+      closing: owed.closing[asset],
+    })),
+    byDay: daysOf(period).map(date => ({date, count: count(rows.filter(row => row.day === date))})),
+  };
+}

@@ -1,0 +1,39 @@
+const forNode = {
+  babelrc: false,
+  configFile: false,
+  presets: [['@babel/preset-env', {targets: {node: 'current'}}], '@babel/preset-typescript'],
+  plugins: [['module-resolver', {alias: {'@': './src'}}]],
+};
+
+const shippedAsSource = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'nativewind',
+  'lucide-react-native',
+  'uuid',
+];
+
+module.exports = {
+  globalSetup: './test/support/jestSetup.js',
+  globalTeardown: './test/support/jestTeardown.js',
+  testTimeout: 90_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{core,server,src,test}/**/*.test.ts'],
+      transform: {'\\.[jt]s$': ['babel-jest', forNode]},
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/platform/**/*.test.{ts,tsx}'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [`node_modules/(?!(${shippedAsSource.join('|')}))`],
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+export * from './clients';
+export * from './corrections';
+export * from './ledger';
+export * from './prices';
+export * from './shops';
+export * from './staff';

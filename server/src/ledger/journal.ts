@@ -1,0 +1,100 @@
+import type {Entry, Page} from '@ayar/core/api/records';
+import {type Asset, type Balances, NO_BALANCES} from '@ayar/core/ledger/assets';
+import type {ReceiptType} from '@ayar/core/ledger/lines';
+import {type Day, type Period, shiftDay} from '@ayar/core/text/calendar';
+import {and, desc, eq, gt, inArray, lte, sql} from 'drizzle-orm';
+
+import type {Caller} from '../auth/caller';
+import type {Queries} from '../db/database';
+import {type PageRequest, readPage} from '../db/paging';
+import {dayTotals, entries, postings, receipts} from '../db/schema';
+import {type Reader, receiptOf, receiptRow} from '../receipts/queries';
+
+/** The entries with a `seq` above `after`, up to and including `through`. */
+export interface Span {
+  after: number;
+  through: number;
+}
+
+interface JournalQuery extends PageRequest {
+  span: Span;
+  clientId?: string;
+  staffId?: string;
+  kind?: Entry['kind'];
+  type?: ReceiptType;
+  asset?: Asset;
+}
+
+export interface JournalRow {
+  seq: number;
+  day: Day;
+  staffId: string;
+  entry: Entry;
+}
+
+/** Where the books stood when a day ended: its last entry, and what clients were owed. */
+export async function closeOf(db: Queries, shopId: string, day: Day): Promise<{lastSeq: number; owedAfter: Balances}> {
+  const [close] = await db
+    .select({lastSeq: dayTotals.lastSeq, owedAfter: dayTotals.owedAfter})
+    .from(dayTotals)
+    .where(and(eq(dayTotals.shopId, shopId), lte(dayTotals.day, day)))
+    .orderBy(desc(dayTotals.day), desc(dayTotals.lastSeq))
+    .limit(1);
+  return close ?? {lastSeq: 0, owedAfter: NO_BALANCES};
+}
+
+export async function spanOf(db: Queries, {shop, books}: Caller, {from, to}: Partial<Period>): Promise<Span> {
+  const after = from ? (await closeOf(db, shop.id, shiftDay(from, -1))).lastSeq : 0;
+  const through = to ? (await closeOf(db, shop.id, to)).lastSeq : books.revision;
+  return {after, through: Math.max(after, through)};
+}
+
+const itsReceipt = and(eq(receipts.shopId, entries.shopId), eq(receipts.id, entries.receiptId));
+
+function findSeqs(db: Queries, shopId: string, {span, clientId, staffId, kind, type, asset, ...page}: JournalQuery) {
+  const matches = (table: typeof entries | typeof postings) =>
+    and(
+      eq(table.shopId, shopId),
+      gt(table.seq, span.after),
+      lte(table.seq, span.through),
+      kind && eq(table.kind, kind),
+      type && eq(table.type, type),
+    );
+
+  if (clientId) {
+    const where = and(matches(postings), eq(postings.clientId, clientId), asset && eq(postings.asset, asset));
+    return readPage(db.selectDistinct({cursor: postings.seq, item: postings.seq}).from(postings), {
+      ...page,
+      by: postings.seq,
+      where,
+    });
+  }
+  const touchesAsset =
+    asset &&
+    sql`exists (select from ${receipts} where ${itsReceipt} and ${receipts.changes} @> ${JSON.stringify([{asset}])})`;
+  const where = and(matches(entries), staffId ? eq(entries.staffId, staffId) : undefined, touchesAsset);
+  return readPage(db.select({cursor: entries.seq, item: entries.seq}).from(entries), {...page, by: entries.seq, where});
+}
+
+/** A page of the journal: the whole shop's, or the entries that touched one client. */
+export async function readJournal(
+  {db, publicUrl}: Reader,
+  shopId: string,
+  query: JournalQuery,
+): Promise<Page<JournalRow>> {
+  const {items: seqs, nextCursor} = await findSeqs(db, shopId, query);
+  const {seq, day, staffId, kind, at, staffName} = entries;
+  const rows = await db
+    .select({seq, day, staffId, entry: {kind, at, staffName}, receipt: receiptRow})
+    .from(entries)
+    .innerJoin(receipts, itsReceipt)
+    .where(and(eq(entries.shopId, shopId), inArray(seq, seqs)))
+    .orderBy(query.order === 'oldest' ? seq : desc(seq));
+  return {
+    nextCursor,
+    items: rows.map(({receipt, entry, ...row}) => ({
+      ...row,
+      entry: {...entry, receipt: receiptOf(receipt, publicUrl)},
+    })),
+  };
+}

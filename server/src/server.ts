@@ -1,0 +1,54 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+
+import {type AppOptions, createApp} from './app';
+import type {Clock, Context} from './context';
+import {openDatabase} from './db/database';
+import {applyMigrations} from './db/migrate';
+import {openBus} from './events/bus';
+import {openSwitchboard} from './events/switchboard';
+
+export interface ServerOptions extends AppOptions {
+  databaseUrl: string;
+  publicUrl: string;
+  host: string;
+  port: number;
+  clock?: Clock;
+}
+
+export interface RunningServer extends Context {
+  port: number;
+  /** Lets requests in flight finish, then closes everything. */
+  stop(): Promise<void>;
+}
+
+const GRACE_MS = 15_000;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const {databaseUrl, publicUrl, logger, clock = () => new Date()} = options;
+  const db = openDatabase(databaseUrl);
+  await applyMigrations(db);
+
+  const context = {db, clock, publicUrl};
+  // Longer than a proxy keeps an idle connection, so that it never sends on one that is just closing.
+  const http = createServer({keepAliveTimeout: 75_000});
+  const switchboard = openSwitchboard(http, context);
+  const bus = await openBus(db, databaseUrl, logger, switchboard);
+  http.on('request', createApp(context, options, bus.announce));
+  await once(http.listen(options.port, options.host), 'listening');
+
+  async function stop() {
+    const closed = once(http.close(), 'close');
+    switchboard.close();
+    http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+    const sweep = setInterval(() => http.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await bus.close();
+    await db.$client.end();
+  }
+  return {...context, port: (http.address() as AddressInfo).port, stop};
+}

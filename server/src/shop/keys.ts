@@ -1,0 +1,34 @@
+import {hash} from 'node:crypto';
+
+import {canonicalRequest, type KeyUse, replayOf} from '@ayar/core/api/admit';
+import type {RouteName} from '@ayar/core/api/routes';
+import {and, eq} from 'drizzle-orm';
+
+import type {Queries} from '../db/database';
+import {requestKeys} from '../db/schema';
+import type {Writing} from './lock';
+
+export const fingerprintOf = (name: RouteName, body: unknown): string =>
+  hash('sha256', canonicalRequest(name, body), 'base64url');
+
+export async function readKey(db: Queries, shopId: string, key: string): Promise<KeyUse | undefined> {
+  const [use] = await db
+    .select()
+    .from(requestKeys)
+    .where(and(eq(requestKeys.shopId, shopId), eq(requestKeys.key, key)));
+  return use;
+}
+
+/** Creates a record, unless its key has already made one, which is then read back. */
+export async function oncePerKey<Made extends {id: string}>(
+  {tx, shopId}: Writing,
+  {key, fingerprint}: {key: string | undefined; fingerprint: string},
+  {create, read}: {create: () => Promise<Made>; read: (id: string) => Promise<Made>},
+): Promise<Made> {
+  if (!key) return create();
+  const use = await readKey(tx, shopId, key);
+  if (use) return read(replayOf(use, fingerprint));
+  const made = await create();
+  await tx.insert(requestKeys).values({shopId, key, fingerprint, recordId: made.id});
+  return made;
+}

@@ -1,0 +1,3 @@
+const {dropDatabase} = require('../../dev/database');
+
+module.exports = () => dropDatabase(process.env.TEST_DATABASE_URL);
