@@ -1,0 +1,14 @@
+import which from 'which';
+
+/** Chromium from CHROMIUM_PATH or from PATH, kept from calling out to its makers. */
+export function chromiumOptions() {
+  const found = ['chromium', 'chromium-browser', 'google-chrome']
+    .map(name => which.sync(name, {nothrow: true}))
+    .find(Boolean);
+  const executablePath = process.env.CHROMIUM_PATH ?? found;
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'],
+  };
+}

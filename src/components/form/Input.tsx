@@ -1,0 +1,34 @@
+import type {Ref} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+import {twMerge} from 'tailwind-merge';
+
+import {useDirection} from '@/i18n/formats';
+import {useColours} from '@/theme/colours';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  align?: 'start' | 'end';
+  /** Numbers, phones and emails run left to right in every language. */
+  latin?: boolean;
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The bare field. Unlike a text's, its left and right are physical, so the side is worked out here. */
+export function Input({label, align = 'start', latin, invalid, className, ...props}: InputProps) {
+  const colours = useColours();
+  const direction = useDirection();
+  const textAlign = (align === 'start') === (direction === 'ltr') ? 'left' : 'right';
+  return (
+    <TextInput
+      aria-label={label}
+      autoCorrect={false}
+      maxFontSizeMultiplier={1.4}
+      placeholderTextColor={colours.muted}
+      cursorColor={colours.primary}
+      className={twMerge('min-h-11 min-w-0 flex-1 px-0 py-1 font-normal text-[16px]', className)}
+      style={{color: colours[invalid ? 'out' : 'ink'], textAlign, writingDirection: latin ? 'ltr' : direction}}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {defineWords} from '@/i18n/words';
+
+export const useWords = defineWords('prices', {
+  title: {en: "Today's prices", ar: 'أسعار اليوم', ku: 'نرخەکانی ئەمڕۆ'},
+  setAt: {en: 'Set at {{time}} by {{name}}', ar: 'حدّدها {{name}} في {{time}}', ku: '{{name}} لە {{time}} دایناوە'},
+  notSetToday: {en: 'Not set today', ar: 'لم تُحدَّد اليوم', ku: 'ئەمڕۆ دانەنراوە'},
+  setPrompt: {en: "Set today's prices", ar: 'حدّد أسعار اليوم', ku: 'نرخەکانی ئەمڕۆ دابنێ'},
+  none: {en: 'No prices yet', ar: 'لا أسعار بعد', ku: 'هێشتا نرخ دانەنراوە'},
+  whoSets: {
+    en: 'An owner or a manager sets the prices.',
+    ar: 'صاحب المحل أو المدير يحدّد الأسعار.',
+    ku: 'خاوەن یان بەڕێوەبەر نرخەکان دادەنێت.',
+  },
+  headline: {en: '21k per mithqal', ar: 'مثقال عيار 21', ku: 'مسقاڵی عەیار 21'},
+  todayAt: {en: 'today {{time}}', ar: 'اليوم {{time}}', ku: 'ئەمڕۆ {{time}}'},
+  thirtyDays: {en: '30 days', ar: '30 يومًا', ku: '30 ڕۆژ'},
+  changeToday: {en: '{{change}} today', ar: '{{change}} اليوم', ku: '{{change}} ئەمڕۆ'},
+  fetch: {en: 'Fetch', ar: 'جلب', ku: 'وەرگرتن'},
+  fetched: {
+    en: 'Spot at {{time}}: gold {{gold}} and silver {{silver}} an ounce. The dollar rate is yours to type.',
+    ar: 'السعر العالمي في {{time}}: أونصة الذهب {{gold}} والفضة {{silver}}. سعر الدولار تكتبه أنت.',
+    ku: 'نرخی جیهانی لە {{time}}: ئۆنسەی زێڕ {{gold}} و زیو {{silver}}. نرخی دۆلار خۆت بینووسە.',
+  },
+  rate: {en: 'Dinars for $100', ar: 'سعر 100 دولار', ku: 'نرخی 100 دۆلار'},
+  quote: {en: 'Prices are typed in', ar: 'تُكتب الأسعار بـ', ku: 'شێوازی نووسینی نرخ'},
+  perGram: {en: 'Dollars per gram', ar: 'دولار للغرام', ku: 'دۆلار بۆ گرام'},
+  iqdPerMithqal: {en: 'Dinars per mithqal', ar: 'دينار للمثقال', ku: 'دینار بۆ مسقاڵ'},
+  typeOne: {
+    en: 'Type one gold price and the dollar rate. The other purities follow.',
+    ar: 'اكتب سعر عيار واحد وسعر الدولار، وتتبعه بقية العيارات.',
+    ku: 'نرخی یەک عەیار و نرخی دۆلار بنووسە. عەیارەکانی تر خۆیان دادەنرێن.',
+  },
+  followKarat: {en: 'Purities follow by karat', ar: 'العيارات تتبع بعضها', ku: 'عەیارەکان پێکەوە دەگۆڕێن'},
+  followKaratHint: {
+    en: 'From the first one that you type',
+    ar: 'حسب أول عيار تكتبه',
+    ku: 'بەپێی یەکەم عەیار کە دەینووسیت',
+  },
+  savePrices: {en: 'Save prices', ar: 'حفظ الأسعار', ku: 'پاشەکەوتکردنی نرخەکان'},
+  pricesSaved: {en: 'Prices saved', ar: 'حُفظت الأسعار', ku: 'نرخەکان پاشەکەوت کران'},
+  doubtTitle: {en: 'Are these prices right?', ar: 'هل هذه الأسعار صحيحة؟', ku: 'ئەم نرخانە ڕاستن؟'},
+  moved: {
+    en: '{{subject}} moved {{change}}, from {{from}} to {{to}}.',
+    ar: '{{subject}} تغيّر {{change}}، من {{from}} إلى {{to}}.',
+    ku: '{{subject}} {{change}} گۆڕاوە، لە {{from}} بۆ {{to}}.',
+  },
+  inverted: {
+    en: '{{lower}} costs more than {{higher}}.',
+    ar: '{{lower}} أغلى من {{higher}}.',
+    ku: '{{lower}} لە {{higher}} گرانترە.',
+  },
+  saveAnyway: {en: 'Save anyway', ar: 'احفظ رغم ذلك', ku: 'هەر پاشەکەوتی بکە'},
+  history: {en: 'Price history', ar: 'سجل الأسعار', ku: 'مێژووی نرخەکان'},
+  fromFeed: {en: 'Fetched', ar: 'من المصدر', ku: 'وەرگیراو'},
+  atToday: {en: "{{what}} at today's prices", ar: '{{what}} بأسعار اليوم', ku: '{{what}} بە نرخی ئەمڕۆ'},
+  atDate: {en: '{{what}} at the prices of {{date}}', ar: '{{what}} بأسعار {{date}}', ku: '{{what}} بە نرخی {{date}}'},
+  unpriced: {en: '{{what}}: no prices yet', ar: '{{what}}: لا أسعار بعد', ku: '{{what}}: هێشتا نرخ دانەنراوە'},
+});

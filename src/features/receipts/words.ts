@@ -1,0 +1,117 @@
+import {REFUSALS} from '@ayar/core/text/refusals';
+
+import {defineWords} from '@/i18n/words';
+
+export const useWords = defineWords('receipts', {
+  chooseClient: {en: 'Choose a client', ar: 'اختر زبونًا', ku: 'کڕیارێک هەڵبژێرە'},
+  chooseRecipient: {en: 'Choose who receives it', ar: 'اختر المستلم', ku: 'وەرگر هەڵبژێرە'},
+  scanCard: {en: 'Scan card', ar: 'مسح البطاقة', ku: 'سکانی کارت'},
+  line: {en: 'Line {{number}}', ar: 'السطر {{number}}', ku: 'دێڕی {{number}}'},
+  addLine: {en: 'Add a line', ar: 'إضافة سطر', ku: 'زیادکردنی دێڕ'},
+  removeLine: {en: 'Remove', ar: 'إزالة', ku: 'لابردن'},
+  addNote: {en: 'Add a note', ar: 'إضافة ملاحظة', ku: 'زیادکردنی تێبینی'},
+  noteHint: {
+    en: 'Who collected it, or a paper reference. It prints on the receipt.',
+    ar: 'من استلمه، أو رقم ورقة. تُطبع على الوصل.',
+    ku: 'کێ وەریگرت، یان ژمارەی کاغەز. لەسەر پسوڵەکە چاپ دەکرێت.',
+  },
+  holds: {en: 'Holds {{amount}}', ar: 'الرصيد {{amount}}', ku: 'باڵانس {{amount}}'},
+  result: {en: 'Result', ar: 'الناتج', ku: 'ئەنجام'},
+  gives: {en: 'Gives {{amount}}', ar: 'الناتج {{amount}}', ku: 'دەکاتە {{amount}}'},
+  swap: {en: 'Swap the sides', ar: 'عكس الاتجاه', ku: 'پێچەوانەکردنەوە'},
+  locked: {en: "Today's price, locked", ar: 'سعر اليوم، مثبّت', ku: 'نرخی ئەمڕۆ، جێگیرکراو'},
+  receiptPrice: {en: "The receipt's price", ar: 'سعر الوصل', ku: 'نرخی پسوڵەکە'},
+  pricesFirst: REFUSALS.prices_not_set,
+  setPrices: {en: 'Set prices', ar: 'تحديد الأسعار', ku: 'دانانی نرخەکان'},
+  askForPrices: {
+    en: 'Ask an owner or a manager. This screen follows as soon as they save.',
+    ar: 'اطلب ذلك من صاحب المحل أو المدير. تتحدّث الشاشة فور الحفظ.',
+    ku: 'داوا لە خاوەن یان بەڕێوەبەر بکە. هەر کە پاشەکەوتیان کرد ئەم پەڕەیە نوێ دەبێتەوە.',
+  },
+  needClient: {
+    en: 'Choose the client to continue.',
+    ar: 'اختر الزبون للمتابعة.',
+    ku: 'بۆ بەردەوامبوون کڕیارەکە هەڵبژێرە.',
+  },
+  needQuantity: {
+    en: 'Every line needs a valid quantity.',
+    ar: 'كل سطر يحتاج إلى كمية صحيحة.',
+    ku: 'هەر دێڕێک بڕێکی دروستی دەوێت.',
+  },
+  preview: {en: 'Preview', ar: 'معاينة', ku: 'پێشبینین'},
+  previewTitle: {en: '{{type}} for {{name}}', ar: '{{type}} للزبون {{name}}', ku: '{{type}} بۆ {{name}}'},
+  transferTitle: {
+    en: 'Transfer from {{name}} to {{other}}',
+    ar: 'حوالة من {{name}} إلى {{other}}',
+    ku: 'حەواڵە لە {{name}} بۆ {{other}}',
+  },
+  previewHint: {
+    en: 'Check the balances, then confirm.',
+    ar: 'راجع الأرصدة ثم أكّد.',
+    ku: 'باڵانسەکان بپشکنە، پاشان پشتڕاستی بکەرەوە.',
+  },
+  working: {en: 'How it is worked out', ar: 'طريقة الحساب', ku: 'چۆن حساب کراوە'},
+  confirm: {en: 'Confirm', ar: 'تأكيد', ku: 'پشتڕاستکردنەوە'},
+  was: {en: 'Was', ar: 'كان', ku: 'پێشوو'},
+  now: {en: 'Now', ar: 'الآن', ku: 'ئێستا'},
+  spendsDisputed: {
+    en: 'A correction to receipt {{numbers}} is waiting. This receipt spends the amount in dispute, so that correction could no longer be approved.',
+    ar: 'يوجد تصحيح بانتظار البتّ للوصل {{numbers}}. هذا الوصل يصرف الكمية المتنازع عليها، فلن تمكن الموافقة على ذلك التصحيح.',
+    ku: 'ڕاستکردنەوەیەک بۆ پسوڵەی {{numbers}} چاوەڕوانە. ئەم پسوڵەیە ئەو بڕە خەرج دەکات، بۆیە ئیتر ڕاستکردنەوەکە پەسەند ناکرێت.',
+  },
+  spendAnyway: {en: 'Issue it anyway', ar: 'أصدره رغم ذلك', ku: 'هەر دەری بکە'},
+  answerFirst: {
+    en: 'Answer the question above first.',
+    ar: 'أجب عن السؤال أعلاه أولًا.',
+    ku: 'سەرەتا وەڵامی پرسیاری سەرەوە بدەرەوە.',
+  },
+  issued: {en: 'Receipt {{number}} saved', ar: 'حُفظ الوصل {{number}}', ku: 'پسوڵەی {{number}} پاشەکەوت کرا'},
+  offlineTitle: {en: 'Receipts need a connection', ar: 'الوصولات تحتاج إلى اتصال', ku: 'پسوڵە پێویستی بە پەیوەندییە'},
+  offlineHint: {
+    en: 'A receipt is checked against live balances. What you typed is kept, and this opens again by itself.',
+    ar: 'يُدقَّق الوصل على الأرصدة الحالية. ما كتبته محفوظ، وستعود الشاشة تلقائيًا.',
+    ku: 'پسوڵە لەگەڵ باڵانسی ئێستا دەپشکنرێت. ئەوەی نووسیوتە ماوە و ئەم پەڕەیە خۆی دەکرێتەوە.',
+  },
+  checking: {
+    en: 'Checking whether the receipt was saved',
+    ar: 'جارٍ التحقق من حفظ الوصل',
+    ku: 'دەپشکنرێت ئایا پسوڵەکە پاشەکەوت کراوە',
+  },
+  checkingHint: {
+    en: 'No answer came from the server. Do not enter it again, here or on another phone: you will be told as soon as the server is reached.',
+    ar: 'لم يصل ردّ من الخادم. لا تُدخله مرة أخرى هنا أو على هاتف آخر، وسنخبرك فور الوصول إلى الخادم.',
+    ku: 'وەڵام لە سێرڤەرەوە نەهات. لێرە یان لە مۆبایلێکی تر دووبارەی مەکەرەوە، هەر کە دەست بە سێرڤەر گەیشت ئاگادار دەکرێیت.',
+  },
+  wasSaved: {
+    en: 'It was saved as receipt {{number}}',
+    ar: 'حُفظ بالوصل رقم {{number}}',
+    ku: 'وەک پسوڵەی {{number}} پاشەکەوت کراوە',
+  },
+  wasSavedHint: {en: 'Do not enter it again.', ar: 'لا تُدخله مرة أخرى.', ku: 'دووبارەی مەکەرەوە.'},
+  notSaved: {en: 'The receipt was not saved', ar: 'لم يُحفظ الوصل', ku: 'پسوڵەکە پاشەکەوت نەکراوە'},
+  notSavedHint: {
+    en: 'No balance changed. Your draft is kept, so you can confirm it again.',
+    ar: 'لم يتغيّر أي رصيد. مسودتك محفوظة ويمكنك تأكيدها من جديد.',
+    ku: 'هیچ باڵانسێک نەگۆڕاوە. ڕەشنووسەکەت ماوە و دەتوانیت دووبارە پشتڕاستی بکەیتەوە.',
+  },
+  openReceipt: {en: 'Open the receipt', ar: 'فتح الوصل', ku: 'کردنەوەی پسوڵەکە'},
+  openDraft: {en: 'Back to the draft', ar: 'العودة إلى المسودة', ku: 'گەڕانەوە بۆ ڕەشنووس'},
+  otherDraft: {
+    en: 'Another receipt is half typed under New Receipt.',
+    ar: 'يوجد وصل آخر غير مكتمل في «وصل جديد».',
+    ku: 'پسوڵەیەکی تری تەواونەکراو لە «پسوڵەی نوێ» هەیە.',
+  },
+  qr: {en: "The receipt's QR code", ar: 'رمز QR للوصل', ku: 'کۆدی QRی پسوڵەکە'},
+  balancesAfter: {en: 'Balances at the time', ar: 'الأرصدة وقت الإصدار', ku: 'باڵانسەکان لە کاتی دەرکردندا'},
+  requestCorrection: {en: 'Request correction', ar: 'طلب تصحيح', ku: 'داوای ڕاستکردنەوە'},
+  correctionWaiting: {
+    en: 'A correction to this receipt is waiting for approval.',
+    ar: 'يوجد تصحيح لهذا الوصل بانتظار الموافقة.',
+    ku: 'ڕاستکردنەوەیەک بۆ ئەم پسوڵەیە چاوەڕوانی پەسەندکردنە.',
+  },
+  voided: {
+    en: 'This receipt was reversed, and no longer counts.',
+    ar: 'أُبطل هذا الوصل ولم يعد معتمدًا.',
+    ku: 'ئەم پسوڵەیە پووچەڵ کراوەتەوە و ئیتر کاری پێ ناکرێت.',
+  },
+});
