@@ -38,6 +38,9 @@ textarea:focus {
   direction: inherit;
   unicode-bidi: isolate;
 }
+textarea[dir='auto'] {
+  unicode-bidi: plaintext;
+}
 :root .text-left {
   text-align: start;
 }

@@ -26,10 +26,16 @@ const readPage = <Name extends ListName>(
   >;
 
 /** Refetches whatever reads one of `topics`. Every query's key starts with its route's name. */
-export const refresh = (queryClient: QueryClient, topics: readonly Topic[]): Promise<void> =>
-  queryClient.invalidateQueries({
-    predicate: ({queryKey: [name]}) => routeOf(name as RouteName).reads?.some(topic => topics.includes(topic)) ?? false,
-  });
+export async function refresh(queryClient: QueryClient, topics: readonly Topic[]): Promise<void> {
+  const readers = queryClient
+    .getQueryCache()
+    .getAll()
+    .filter(({queryKey: [name]}) => routeOf(name as RouteName).reads?.some(topic => topics.includes(topic)));
+  // A first load is waited for and not restarted, and it may have been answered before the change.
+  const loading = readers.filter(({state}) => state.data === undefined && state.fetchStatus === 'fetching');
+  for (const queries of [readers, loading])
+    await queryClient.invalidateQueries({predicate: query => queries.includes(query)});
+}
 
 interface ReadOptions {
   enabled?: boolean;

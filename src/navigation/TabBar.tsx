@@ -64,7 +64,7 @@ function Tab({name, selected, onPress}: {name: keyof TabRoutes; selected: boolea
             <Icon glyph={locked ? Lock : WifiOff} colour="muted" size={12} />
           </View>
         )}
-        <CountBadge count={count} className="absolute -top-1 end-0" />
+        <CountBadge count={count} className="absolute -end-1 -top-1.5" />
       </View>
       <Text
         variant="label"

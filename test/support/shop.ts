@@ -16,22 +16,24 @@ export function line(text) {
   return {quantity, unit, asset, toAsset};
 }
 
-/** A new shop on `backend`, with its owner signed in and shorthands for setting a scene. */
 export async function openShop({backend, createShop}, name = 'Test Gold') {
-  const emailOf = person => `${person.toLowerCase()}@${domain}`;
-  const domain = `${randomUUID().slice(0, 8)}.example`;
+  const ownerEmail = `owner@${randomUUID().slice(0, 8)}.example`;
+  await createShop({name, ownerName: 'Soran', ownerEmail, password: PASSWORD});
+  return enterShop(backend, ownerEmail);
+}
 
+/** A shop with its owner signed in, and shorthands for setting a scene. */
+export async function enterShop(backend, ownerEmail) {
   async function signIn(email, password = PASSWORD) {
     const {token, staff} = await clientFor(backend, {})('signIn', {body: {email, password}});
     return Object.assign(clientFor(backend, {token}), {token, staff});
   }
 
-  await createShop({name, ownerName: 'Soran', ownerEmail: emailOf('owner'), password: PASSWORD});
   const shop = {
     signIn,
-    owner: await signIn(emailOf('owner')),
+    owner: await signIn(ownerEmail),
     async hire(role, staffName = role) {
-      const email = emailOf(`${role}${randomUUID().slice(0, 4)}`);
+      const email = ownerEmail.replace('owner', role + randomUUID().slice(0, 4));
       await shop.owner('addStaff', {body: {name: staffName, email, password: PASSWORD, role}});
       return signIn(email);
     },

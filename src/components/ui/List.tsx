@@ -19,12 +19,13 @@ interface ListProps<Item> {
   render(item: Item, index: number): ReactElement;
   header?: ReactNode;
   empty?: ReactElement;
+  footer?: ReactNode;
 }
 
 const PAGE_MARGIN = {paddingHorizontal: 16, paddingBottom: 8};
 
 /** A long list with its loading, empty and failed states. It loads on as it scrolls, and refreshes when pulled. */
-export function List<Item>({query, items, keyOf, render, header, empty}: ListProps<Item>) {
+export function List<Item>({query, items, keyOf, render, header, empty, footer}: ListProps<Item>) {
   const online = useOnline();
   const [pulled, setPulled] = useState(false);
 
@@ -42,11 +43,11 @@ export function List<Item>({query, items, keyOf, render, header, empty}: ListPro
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
       ListEmptyComponent={query.data === undefined ? <Awaiting query={query} /> : empty}
       ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <Spinner />
-        ) : online && query.data !== undefined ? (
-          <Failure error={query.error} />
-        ) : null
+        <View className="gap-3">
+          {query.isFetchingNextPage && <Spinner />}
+          {online && query.data !== undefined && <Failure error={query.error} />}
+          {footer}
+        </View>
       }
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.({cancelRefetch: false})}
       onEndReachedThreshold={1}

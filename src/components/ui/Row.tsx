@@ -2,10 +2,8 @@ import type {Colour} from '@ayar/core/palette';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {Switch, View} from 'react-native';
+import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
-
-import {useColours} from '@/theme/colours';
 
 import {type Glyph, Icon, IconTile} from './Icon';
 import {Text} from './Text';
@@ -100,22 +98,23 @@ export function LinkRow({icon, trail, ...row}: RowProps & {icon: Glyph}) {
   );
 }
 
+/** The whole row toggles. The switch is drawn, because the system's own turns around only at the next launch. */
 export function SwitchRow({on, onChange, ...row}: RowProps & {on: boolean; onChange(on: boolean): void}) {
-  const colours = useColours();
-  const trackColor = {false: colours.mist, true: colours.primary};
+  const trail = (
+    <View className={twMerge('h-7 w-12 flex-row rounded-full p-[3px]', on ? 'justify-end bg-primary' : 'bg-muted')}>
+      <View className="h-[22px] w-[22px] items-center justify-center rounded-full bg-surface">
+        {on && <Icon glyph={Check} colour="primary" size={14} />}
+      </View>
+    </View>
+  );
   return (
-    <Row
-      {...row}
-      trail={
-        <Switch
-          aria-label={row.title}
-          value={on}
-          onValueChange={onChange}
-          trackColor={trackColor}
-          thumbColor={colours.white}
-          hitSlop={12}
-        />
-      }
-    />
+    <Touch
+      role="switch"
+      aria-label={row.title}
+      accessibilityHint={row.caption ?? undefined}
+      aria-checked={on}
+      onPress={() => onChange(!on)}>
+      <Row {...row} trail={trail} />
+    </Touch>
   );
 }

@@ -42,6 +42,11 @@ export const useWords = defineWords('balances', {
     ar: 'جرّب فترة أخرى أو تصفية أوسع.',
     ku: 'ماوەیەکی تر یان پاڵاوتنێکی فراوانتر تاقی بکەرەوە.',
   },
+  nothingHeld: {
+    en: 'Nothing was held in this period',
+    ar: 'لم يكن هناك رصيد في هذه الفترة',
+    ku: 'لەم ماوەیەدا هیچ باڵانسێک نەبووە',
+  },
   movements: {en: 'Movements', ar: 'الحركات', ku: 'جووڵەکان'},
   overTime: {en: 'The balance over time', ar: 'الرصيد عبر الزمن', ku: 'باڵانس بە درێژایی کات'},
   sentTo: {en: 'To {{client}}', ar: 'إلى {{client}}', ku: 'بۆ {{client}}'},

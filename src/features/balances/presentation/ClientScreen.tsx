@@ -71,7 +71,7 @@ export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
               caption={words('statementHint')}
               onPress={() => navigation.navigate('Statement', {id})}
             />
-            {client.note ? <Row title={common('note')} caption={client.note} /> : null}
+            {client.note ? <Row title={common('note')} caption={figures.name(client.note)} /> : null}
           </Rows>
         </>
       )}

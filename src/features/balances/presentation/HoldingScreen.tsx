@@ -1,6 +1,7 @@
 import {isZero} from '@ayar/core/ledger/decimal';
 import {valueOf} from '@ayar/core/ledger/valuation';
 import {workingOfValue} from '@ayar/core/ledger/working';
+import {shiftDay} from '@ayar/core/text/calendar';
 import {dotted} from '@ayar/core/text/figures';
 
 import {useApiPages, useApiQuery} from '@/api/queries';
@@ -40,6 +41,14 @@ export function HoldingScreen({route}: ScreenProps<'Holding'>) {
       figure: value ? figures.amount(currency, currency === 'USD' ? value.usd : value.iqd) : NO_FIGURE,
     }));
 
+  const points = days[0]
+    ? [
+        {date: shiftDay(days[0].date, -1), value: '0'},
+        ...days.map(day => ({date: day.date, value: day.balance})),
+        {date, value: amount},
+      ]
+    : [];
+
   const header = (
     <>
       <Hero>
@@ -49,11 +58,7 @@ export function HoldingScreen({route}: ScreenProps<'Holding'>) {
           below={inMithqal({asset, amount})}
         />
         <HeroTiles tiles={tiles} />
-        <AreaChart
-          kind="balance"
-          label={words('overTime')}
-          points={[...days.map(day => ({date: day.date, value: day.balance})), {date, value: amount}]}
-        />
+        <AreaChart kind="balance" label={words('overTime')} points={points} />
       </Hero>
       <ReceiptActions client={client} asset={asset} types={isZero(amount) ? ['bring'] : ['bring', 'take', 'convert']} />
       {latest && !isZero(amount) && <Working title={pricedCaption} sums={[workingOfValue(amount, asset, latest)]} />}

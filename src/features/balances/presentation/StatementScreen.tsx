@@ -1,4 +1,3 @@
-import {assetsHeld} from '@ayar/core/ledger/assets';
 import type {Period} from '@ayar/core/text/calendar';
 import {dotted} from '@ayar/core/text/figures';
 import {useState} from 'react';
@@ -6,7 +5,7 @@ import {useState} from 'react';
 import {useCall} from '@/api/call';
 import {readAll, useApiPages} from '@/api/queries';
 import {ChangeRow} from '@/components/ledger';
-import {AwaitingScreen, Rows, Screen, Text} from '@/components/ui';
+import {AwaitingScreen, Row, Rows, Screen, Text} from '@/components/ui';
 import {useClient} from '@/features/clients/data/clients';
 import {ExcelButton} from '@/features/exports/presentation/ExcelButton';
 import {PaperButtons} from '@/features/paper/presentation/PaperButtons';
@@ -15,6 +14,7 @@ import {useFigures} from '@/i18n/formats';
 import type {ScreenProps} from '@/navigation/routes';
 import {useAccount} from '@/store/session';
 
+import {accountsOf} from '../domain/entries';
 import {statementPaper} from '../domain/statementPaper';
 import {statementSheets} from '../domain/statementSheets';
 import {useWords} from '../words';
@@ -43,15 +43,16 @@ export function StatementScreen({route}: ScreenProps<'Statement'>) {
     to,
     ...(await readAll(call, 'getStatement', input, onProgress)),
   });
-  const held = head ? assetsHeld(head.opening, head.closing) : [];
+  const accounts = head && accountsOf({...head, items});
 
   const header = (
     <>
       <PeriodFields period={period} onChange={setPeriod} />
-      {head && held.length > 0 && (
+      {accounts && (
         <Rows>
-          {held.map(asset => (
-            <ChangeRow period key={asset} asset={asset} before={head.opening[asset]} after={head.closing[asset]} />
+          {accounts.length === 0 && <Row title={words('nothingHeld')} />}
+          {accounts.map(({asset, opening, closing}) => (
+            <ChangeRow period key={asset} asset={asset} before={opening} after={closing} />
           ))}
         </Rows>
       )}

@@ -26,17 +26,17 @@ export const ClientRow = memo(function ClientRow({client, picking, onPress}: Cli
     <Touch className={twMerge(CARD, 'flex-row items-center gap-2.5 p-3.5')} onPress={() => onPress(client)}>
       <Avatar name={name} />
       <View className="flex-1">
-        <View className="flex-row gap-3">
-          <Text variant="strong" numberOfLines={2} className="flex-1">
+        <Spread>
+          <Text variant="strong" numberOfLines={2} className="shrink">
             {name}
           </Text>
           {!picking && (
-            <Text variant="strong" align="end">
-              {`${figures.amount('G24', goldGramsAs('G24', balances))} `}
+            <View className="grow flex-row items-baseline justify-end gap-1">
+              <Text variant="strong">{figures.amount('G24', goldGramsAs('G24', balances))}</Text>
               <Text variant="caption">{figures.assetShort('G24')}</Text>
-            </Text>
+            </View>
           )}
-        </View>
+        </Spread>
         <Spread>
           <Text variant="caption">{picking ? codeAndPhone(client, figures) : code}</Text>
           {!picking && (

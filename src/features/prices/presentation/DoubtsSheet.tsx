@@ -13,6 +13,9 @@ type DoubtsSheetProps = Pick<ComponentProps<typeof ConfirmSheet>, 'write' | 'onC
   quote: Quote;
 };
 
+/** A wrong rate throws every price that follows from it, so it is named first. */
+const ofRate = (doubt: PriceDoubt) => doubt.kind === 'moved' && doubt.subject === 'rate';
+
 export function DoubtsSheet({doubts, quote, ...sheet}: DoubtsSheetProps) {
   const words = useWords();
   const common = useCommonWords();
@@ -38,7 +41,7 @@ export function DoubtsSheet({doubts, quote, ...sheet}: DoubtsSheetProps) {
       confirm={words('saveAnyway')}
       cancel={common('keepEditing')}
       {...sheet}>
-      {doubts.map(describe).map(message => (
+      {[...doubts.filter(ofRate), ...doubts.filter(doubt => !ofRate(doubt))].map(describe).map(message => (
         <Notice key={message} tone="out" icon={TriangleAlert} message={message} />
       ))}
     </ConfirmSheet>

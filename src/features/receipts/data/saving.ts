@@ -75,9 +75,13 @@ export async function saveDraft(means: Means, body: ReceiptInput): Promise<Recei
 
 /** Asks the server what became of the draft's key. If nothing did, that key is dead, and the draft gets a new one. */
 export async function settleDraft(means: Means): Promise<void> {
-  const {uid, draft} = useDesk.getState();
+  const {draft} = useDesk.getState();
   const verdict = await callerOn(means.backend)('settleReceipt', {body: {key: draft.key}});
-  if (useDesk.getState().uid !== uid || useDesk.getState().draft.key !== draft.key) return;
-  await forget(means, uid);
   conclude(draft, {phase: 'editing', verdict, draft: verdict.receipt ? nextAfter(draft) : {...draft, key: uuid()}});
+}
+
+/** The key is kept until the cashier has seen the verdict, so that closing the app cannot lose the telling. */
+export function dismissVerdict(means: Means): void {
+  void forget(means, useDesk.getState().uid);
+  useDesk.setState({verdict: null});
 }

@@ -85,7 +85,7 @@ export function ReceiptCard({receipt}: {receipt: Receipt}) {
       {receipt.lines.map((line, index) => (
         <LineRows key={index} line={line} receipt={receipt} />
       ))}
-      {receipt.note ? <Row title={common('note')} caption={receipt.note} /> : null}
+      {receipt.note ? <Row title={common('note')} caption={figures.name(receipt.note)} /> : null}
       <View className="pb-4 pt-2">
         <QrCode value={receipt.verifyUrl} label={words('qr')} />
         <Text selectable variant="strong" align="center" className="tracking-[1px]">

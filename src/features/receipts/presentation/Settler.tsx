@@ -13,7 +13,7 @@ import {useCan} from '@/store/session';
 
 import {useDesk} from '../data/draftStore';
 import {noteIssued} from '../data/receipts';
-import {settleDraft} from '../data/saving';
+import {dismissVerdict, settleDraft} from '../data/saving';
 import {useWords} from '../words';
 
 const RETRY_MS = 5_000;
@@ -47,7 +47,7 @@ export function Settler() {
 
   if (!verdict) return null;
 
-  const close = () => useDesk.setState({verdict: null});
+  const close = () => dismissVerdict(services);
   function proceed() {
     close();
     const onDraft = navigation.getState()?.routes.at(-1)?.name === 'DraftReceipt';

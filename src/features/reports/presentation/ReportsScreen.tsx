@@ -11,13 +11,14 @@ import {View} from 'react-native';
 import {useCall} from '@/api/call';
 import {readAll, useApiPages} from '@/api/queries';
 import {entryKey} from '@/components/ledger';
-import {ChipButton, ChoiceSheet, EmptyState, List, Screen, Segmented} from '@/components/ui';
+import {ChipButton, ChoiceSheet, EmptyState, List, Rows, Screen, Segmented} from '@/components/ui';
 import {ExcelButton} from '@/features/exports/presentation/ExcelButton';
 import {usePrices} from '@/features/prices/data/prices';
 import {useCommonWords} from '@/i18n/common';
 
 import {reportSheets} from '../domain/reportSheets';
 import {useWords} from '../words';
+import {ClientsExport} from './ClientsExport';
 import {DayStepper, MonthStepper} from './PeriodStepper';
 import {AssetCard, hasMoved, JournalCard, TypeCard} from './ReportCards';
 import {ReportHero} from './ReportHero';
@@ -128,11 +129,16 @@ export function ReportsScreen() {
   return (
     <Screen list title={common('Reports')} actions={excel}>
       <List
-        query={query}
+        query={{...query, hasNextPage: query.hasNextPage && view === 'receipts'}}
         items={report ? cardsOf(view, report, items, oneStaffMember) : []}
         keyOf={card => String(card.key)}
         render={card => card}
         header={header}
+        footer={
+          <Rows>
+            <ClientsExport />
+          </Rows>
+        }
         empty={<EmptyState icon={ChartColumn} title={words('none')} hint={words('noneHint')} />}
       />
     </Screen>

@@ -32,7 +32,7 @@ export function MovementList({asset, header}: {asset?: Asset; header?: ReactNode
             amount={ownStockMovedBy(movement)[movement.asset]}
             caption={words(movement.direction)}
           />
-          <Text>{movement.note}</Text>
+          <Text>{figures.name(movement.note)}</Text>
           <Text variant="caption">
             {dotted(dates.dateTime(movement.createdAt), figures.name(movement.createdByName))}
           </Text>
