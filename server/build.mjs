@@ -2,15 +2,15 @@ import {readFile} from 'node:fs/promises';
 
 import {build} from 'esbuild';
 
-const {dependencies} = JSON.parse(await readFile('package.json', 'utf8'));
+const {name, dependencies} = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
   entryPoints: ['src/main.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',
   sourcemap: true,
   // core is TypeScript source, so it is compiled in.
-  external: Object.keys(dependencies).filter(name => name !== '@ayar/core'),
+  external: [name, ...Object.keys(dependencies).filter(dependency => dependency !== '@ayar/core')],
 });

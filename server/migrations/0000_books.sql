@@ -10,8 +10,7 @@ CREATE TABLE "clients" (
 	"last_receipt_at" timestamp (3) with time zone,
 	"balances" numeric[] DEFAULT '{0.000,0.000,0.000,0.000,0.000,0.000,0.00,0}' NOT NULL,
 	"revision" bigint NOT NULL,
-	CONSTRAINT "clients_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
-	CONSTRAINT "clients_code" UNIQUE("shop_id","code"),
+	CONSTRAINT "clients_id_shop_id_pk" PRIMARY KEY("id","shop_id"),
 	CONSTRAINT "balances_not_negative" CHECK (0 <= all("clients"."balances"))
 );
 --> statement-breakpoint
@@ -37,7 +36,7 @@ CREATE TABLE "corrections" (
 	"decided_by_name" text,
 	"decided_at" timestamp (3) with time zone,
 	"decision_note" text,
-	CONSTRAINT "corrections_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+	CONSTRAINT "corrections_id_shop_id_pk" PRIMARY KEY("id","shop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "day_totals" (
@@ -96,9 +95,8 @@ CREATE TABLE "receipts" (
 	"lines" jsonb NOT NULL,
 	"changes" jsonb NOT NULL,
 	"issued_with" jsonb NOT NULL,
-	CONSTRAINT "receipts_shop_id_id_pk" PRIMARY KEY("shop_id","id"),
-	CONSTRAINT "receipts_verify_token" UNIQUE("verify_token"),
-	CONSTRAINT "receipts_number" UNIQUE("shop_id","number")
+	CONSTRAINT "receipts_id_shop_id_pk" PRIMARY KEY("id","shop_id"),
+	CONSTRAINT "receipts_verify_token" UNIQUE("verify_token")
 );
 --> statement-breakpoint
 CREATE TABLE "vault_movements" (
@@ -128,7 +126,7 @@ CREATE TABLE "price_sets" (
 	"source" text NOT NULL,
 	"set_by" uuid NOT NULL,
 	"set_by_name" text NOT NULL,
-	CONSTRAINT "price_sets_shop_id_id_pk" PRIMARY KEY("shop_id","id")
+	CONSTRAINT "price_sets_id_shop_id_pk" PRIMARY KEY("id","shop_id")
 );
 --> statement-breakpoint
 CREATE TABLE "activity" (
@@ -237,10 +235,14 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_staff" FOREIGN KEY ("shop_id","sta
 ALTER TABLE "notices" ADD CONSTRAINT "notices_staff" FOREIGN KEY ("shop_id","staff_id") REFERENCES "public"."staff"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff" FOREIGN KEY ("shop_id","staff_id") REFERENCES "public"."staff"("shop_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_shop_id_shops_id_fk" FOREIGN KEY ("shop_id") REFERENCES "public"."shops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "clients_shop_id_revision_index" ON "clients" USING btree ("shop_id","revision");--> statement-breakpoint
-CREATE INDEX "corrections_shop_id_seq_index" ON "corrections" USING btree ("shop_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "clients_code" ON "clients" USING btree ("shop_id","code") WHERE "clients"."code" is not null;--> statement-breakpoint
+CREATE INDEX "clients_shop_id_revision_index" ON "clients" USING btree ("shop_id","revision") WHERE "clients"."revision" is not null;--> statement-breakpoint
+CREATE INDEX "corrections_shop_id_seq_index" ON "corrections" USING btree ("shop_id","seq") WHERE "corrections"."seq" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "corrections_one_pending" ON "corrections" USING btree ("shop_id","receipt_id") WHERE "corrections"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "postings_by_holding" ON "postings" USING btree ("shop_id","client_id","asset","seq");--> statement-breakpoint
+CREATE INDEX "postings_by_asset" ON "postings" USING btree ("shop_id","asset","seq") WHERE "postings"."kind" = 'receipt';--> statement-breakpoint
+CREATE UNIQUE INDEX "receipts_number" ON "receipts" USING btree ("shop_id","number") WHERE "receipts"."number" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "receipts_one_replacement" ON "receipts" USING btree ("replaces_id") WHERE "receipts"."replaces_id" is not null;--> statement-breakpoint
-CREATE INDEX "price_sets_shop_id_day_seq_index" ON "price_sets" USING btree ("shop_id","day","seq");--> statement-breakpoint
+CREATE INDEX "price_sets_shop_id_day_index" ON "price_sets" USING btree ("shop_id","day") WHERE "price_sets"."day" is not null;--> statement-breakpoint
+CREATE INDEX "price_sets_shop_id_seq_index" ON "price_sets" USING btree ("shop_id","seq") WHERE "price_sets"."seq" is not null;--> statement-breakpoint
 CREATE INDEX "sessions_shop_id_staff_id_index" ON "sessions" USING btree ("shop_id","staff_id");

@@ -1,5 +1,4 @@
 import {LIMITS} from '@ayar/core/limits';
-import {Refusal} from '@ayar/core/refusal';
 import compression from 'compression';
 import {sql} from 'drizzle-orm';
 import express, {type Express} from 'express';
@@ -13,7 +12,7 @@ import {correctionRoutes} from './corrections/routes';
 import {deviceRoutes} from './events/routes';
 import {exportRoutes} from './export/routes';
 import {createApi} from './http/api';
-import {answerWithRefusal} from './http/errors';
+import {answerWithRefusal, noSuchRoute} from './http/errors';
 import {logRequests} from './http/logging';
 import {priceRoutes} from './prices/routes';
 import {type SpotFeed, spotQuoter} from './prices/spot';
@@ -79,9 +78,5 @@ export function createApp(context: Context, options: AppOptions, announce: Param
     routes(api, context);
   }
   verifyRoutes(app, context);
-
-  app.use(() => {
-    throw new Refusal('not_found');
-  });
-  return app.use(answerWithRefusal);
+  return app.use(noSuchRoute, answerWithRefusal);
 }

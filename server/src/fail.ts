@@ -6,9 +6,7 @@ function describe(error: unknown): string {
   if (error instanceof Refusal) return error.messageIn('en');
   if (error instanceof AggregateError) return error.errors.map(describe).join('; ');
   if (!(error instanceof Error)) return String(error);
-  const connecting =
-    'severity' in error ? error.severity === 'FATAL' : 'syscall' in error && error.syscall === 'connect';
-  return connecting ? `PostgreSQL does not answer at DATABASE_URL: ${error.message}` : error.message;
+  return error.cause ? `${error.message}: ${describe(error.cause)}` : error.message;
 }
 
 /** Ends a command with its reason in plain words. */

@@ -12,6 +12,8 @@ async function main(): Promise<void> {
 
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,
+    connections: settings.DATABASE_CONNECTIONS,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_MS,
     publicUrl: settings.PUBLIC_URL,
     host,
     port: settings.PORT,
@@ -20,7 +22,8 @@ async function main(): Promise<void> {
     logger,
   });
 
-  const signalled = new Promise(resolve => process.once('SIGTERM', resolve).once('SIGINT', resolve));
+  // The handlers stay on, because npm passes along a signal that the whole process group has already had.
+  const signalled = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
   logger.info({host, port: server.port}, 'listening');
   await signalled;
   await server.stop();

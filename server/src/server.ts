@@ -11,6 +11,8 @@ import {openSwitchboard} from './events/switchboard';
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
+  connections?: number;
+  databaseTimeoutMs?: number;
   publicUrl: string;
   host: string;
   port: number;
@@ -27,8 +29,8 @@ const GRACE_MS = 15_000;
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const {databaseUrl, publicUrl, logger, clock = () => new Date()} = options;
-  const db = openDatabase(databaseUrl);
-  await applyMigrations(db);
+  await applyMigrations(databaseUrl);
+  const db = openDatabase(databaseUrl, options.connections, options.databaseTimeoutMs);
 
   const context = {db, clock, publicUrl};
   // Longer than a proxy keeps an idle connection, so that it never sends on one that is just closing.
@@ -36,7 +38,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const switchboard = openSwitchboard(http, context);
   const bus = await openBus(db, databaseUrl, logger, switchboard);
   http.on('request', createApp(context, options, bus.announce));
-  await once(http.listen(options.port, options.host), 'listening');
+  await once(http.listen(options.port, options.host), 'listening').catch((cause: unknown) => {
+    throw new Error('The server cannot listen at HOST and PORT', {cause});
+  });
 
   async function stop() {
     const closed = once(http.close(), 'close');

@@ -1,7 +1,18 @@
 import express from 'express';
 import * as z from 'zod';
 
-const webAddress = z.url({protocol: /^https?$/, error: 'must be an http or https address'});
+const webAddress = z
+  .url({protocol: /^https?$/, error: 'must be an http or https address'})
+  .refine(url => !/^\w+:\/\/[^/?#]*@/.test(url), 'must hold no user name or password');
+
+const wholeNumber = (least: number, most: number) =>
+  z
+    .string()
+    .refine(
+      text => /^\d+$/.test(text) && Number(text) >= least && Number(text) <= most,
+      `must be a whole number from ${least} to ${most}`,
+    )
+    .transform(Number);
 
 const trustProxy = z
   .string()
@@ -22,11 +33,9 @@ const database = z.object({
 
 const server = database
   .extend({
-    PORT: z
-      .string()
-      .refine(port => /^\d+$/.test(port) && Number(port) < 65_536, 'must be a port number')
-      .transform(Number)
-      .default(3000),
+    DATABASE_CONNECTIONS: wholeNumber(2, 1000).optional(),
+    DATABASE_TIMEOUT_MS: wholeNumber(1000, 600_000).optional(),
+    PORT: wholeNumber(0, 65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     PUBLIC_URL: webAddress
       .regex(/^[^?#]*$/, 'must have no query or fragment')

@@ -19,14 +19,12 @@ export async function startSession(db: Queries, member: Staff, now: Date): Promi
   const token = randomBytes(32).toString('base64url');
   const inHours = (hours: number) => new Date(now.getTime() + hours * HOUR_MS).toISOString();
   await db.delete(sessions).where(and(sessionsOf(member), lt(sessions.expiresAt, inHours(-REMEMBERED_HOURS))));
-  await db
-    .insert(sessions)
-    .values({
-      shopId: member.shopId,
-      staffId: member.uid,
-      tokenHash: hashToken(token),
-      expiresAt: inHours(LIMITS.sessionHours),
-    });
+  await db.insert(sessions).values({
+    shopId: member.shopId,
+    staffId: member.uid,
+    tokenHash: hashToken(token),
+    expiresAt: inHours(LIMITS.sessionHours),
+  });
   return token;
 }
 

@@ -17,9 +17,10 @@ export async function readPage<Item>(
   selection: Selection<Item>,
   {by, order, where, cursor, limit}: PageRequest & {by: PgColumn; where: SQL | undefined},
 ): Promise<Page<Item>> {
-  const [beyond, direction] = order === 'oldest' ? [gt, asc] : [lt, desc];
+  // The first page has a bound too, which `listIndex` needs.
+  const [beyond, direction, start] = order === 'oldest' ? [gt, asc, 0] : [lt, desc, Number.MAX_SAFE_INTEGER];
   const rows = await selection
-    .where(and(where, cursor ? beyond(by, sql`${cursor}::bigint`) : undefined))
+    .where(and(where, beyond(by, sql`${cursor ?? start}::bigint`)))
     .orderBy(direction(by))
     .limit(limit + 1);
   return pageOf(

@@ -3,7 +3,7 @@ import {sql} from 'drizzle-orm';
 import pg from 'pg';
 import type {Logger} from 'pino';
 
-import {connectionTo, type Database} from '../db/database';
+import {connectionTo, type Database, type Queries} from '../db/database';
 
 const CHANNEL = 'ayar_changes';
 const BATCH_MS = 150;
@@ -15,8 +15,14 @@ interface Hearer {
   missed(): void;
 }
 
+/** Tells every server process which topics of which shops have changed. Inside a transaction, it waits for the commit. */
+export async function sendHints(db: Queries, hints: [shopId: string, topics: Iterable<Topic>][]): Promise<void> {
+  const payloads = hints.map(([shopId, topics]) => [shopId, ...topics].join(' '));
+  await db.execute(sql`select pg_notify(${CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`);
+}
+
 /**
- * Tells every server process what has changed, through LISTEN and NOTIFY. Hints go out after the commit and in
+ * Carries hints between the server processes, through LISTEN and NOTIFY. Hints go out after the commit and in
  * batches, because a NOTIFY inside each receipt's transaction would make all shops' commits queue.
  */
 export async function openBus(db: Database, databaseUrl: string, logger: Logger, hearer: Hearer) {
@@ -36,16 +42,13 @@ export async function openBus(db: Database, databaseUrl: string, logger: Logger,
     waiting.clear();
     clearTimeout(batch);
     batch = undefined;
-    const payloads = hints.map(([shopId, topics]) => [shopId, ...topics].join(' '));
-    await db
-      .execute(sql`select pg_notify(${CHANNEL}, payload) from unnest(${sql.param(payloads)}::text[]) payload`)
-      .catch(() => {
-        for (const [shopId, topics] of hints) announce(shopId, topics, RETRY_MS);
-      });
+    await sendHints(db, hints).catch(() => {
+      for (const [shopId, topics] of hints) announce(shopId, topics, RETRY_MS);
+    });
   }
 
   async function listen(): Promise<void> {
-    const client = new pg.Client({...connectionTo(databaseUrl), keepAliveInitialDelayMillis: 30_000});
+    const client = new pg.Client(connectionTo(databaseUrl));
     listener = client;
     function lost() {
       if (closed || listener !== client) return;

@@ -1,5 +1,6 @@
 import {type Notice, noticesAbout} from '@ayar/core/api/events';
 import type {Correction, Staff} from '@ayar/core/api/records';
+import {can} from '@ayar/core/roles';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
 import type {Queries} from '../db/database';
@@ -29,7 +30,8 @@ export async function unseenNotices(db: Queries, member: Staff, deviceToken: str
     )
     .where(theDevice(member, deviceToken))
     .orderBy(notices.seq);
-  return rows.map(row => row.notice);
+  // The member's role may have changed since a notice was left.
+  return rows.map(row => row.notice).filter(({kind}) => kind !== 'requested' || can(member.role, 'decideCorrections'));
 }
 
 export async function markSeen(db: Queries, member: Staff, deviceToken: string, seenSeq: number): Promise<void> {

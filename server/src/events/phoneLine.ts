@@ -1,4 +1,4 @@
-import {phoneFrame, type ServerFrame, SESSION_ENDED, type Topic, TOPICS} from '@ayar/core/api/events';
+import {HEARTBEAT_MS, phoneFrame, type ServerFrame, SESSION_ENDED, type Topic, TOPICS} from '@ayar/core/api/events';
 import {Refusal} from '@ayar/core/refusal';
 import type {WebSocket} from 'ws';
 
@@ -15,6 +15,7 @@ export class PhoneLine {
   private caller: Caller | undefined;
   private deviceToken = '';
   private sentSeq = 0;
+  private seenSeq = 0;
   private hinted = false;
   private answered = true;
   private work = Promise.resolve();
@@ -25,7 +26,12 @@ export class PhoneLine {
     this.socket = socket;
     this.context = context;
     const silence = setTimeout(() => this.caller ?? socket.terminate(), HELLO_WITHIN_MS);
-    socket.on('close', () => clearTimeout(silence));
+    // Each line keeps its own time, so a thousand phones' checks do not reach the database together.
+    const heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
+    socket.on('close', () => {
+      clearTimeout(silence);
+      clearInterval(heartbeat);
+    });
     socket.on('error', () => socket.terminate());
     socket.on('pong', () => (this.answered = true));
     socket.on('message', (data: Buffer) => this.inTurn(() => this.receive(data.toString())));
@@ -44,7 +50,7 @@ export class PhoneLine {
   }
 
   /** Drops a dead line, ends an expired session, and makes up for a hint that died with another process. */
-  beat(): void {
+  private beat(): void {
     if (!this.answered) return this.socket.terminate();
     this.answered = false;
     this.socket.ping();
@@ -76,8 +82,9 @@ export class PhoneLine {
       this.deviceToken = frame.deviceToken;
       this.send({type: 'ready'});
       await this.catchUp();
-    } else if (frame.type === 'seen' && this.caller) {
-      await markSeen(db, this.caller.staff, this.deviceToken, Math.min(frame.seq, this.sentSeq));
+    } else if (frame.type === 'seen' && this.caller && frame.seq > this.seenSeq && frame.seq <= this.sentSeq) {
+      this.seenSeq = frame.seq;
+      await markSeen(db, this.caller.staff, this.deviceToken, frame.seq);
     }
   }
 

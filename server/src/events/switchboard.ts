@@ -1,6 +1,6 @@
 import type {Server} from 'node:http';
 
-import {EVENTS_PATH, HEARTBEAT_MS, type Topic, TOPICS} from '@ayar/core/api/events';
+import {EVENTS_PATH, type Topic, TOPICS} from '@ayar/core/api/events';
 import {WebSocketServer} from 'ws';
 
 import type {Context} from '../context';
@@ -18,7 +18,6 @@ export function openSwitchboard(server: Server, context: Context) {
       socket.on('close', () => lines.delete(line));
     }),
   );
-  const heartbeat = setInterval(() => lines.forEach(line => line.beat()), HEARTBEAT_MS);
 
   return {
     changed(shopId: string, topics: Topic[]) {
@@ -28,7 +27,6 @@ export function openSwitchboard(server: Server, context: Context) {
       for (const line of lines) if (line.shopId) line.changed(TOPICS);
     },
     close() {
-      clearInterval(heartbeat);
       sockets.close();
       for (const socket of sockets.clients) socket.terminate();
     },

@@ -18,7 +18,13 @@ export function refusalFor(error: unknown, request: Request): Refusal {
   return new Refusal(isDatabaseAway(error) ? 'database_away' : 'server_fault');
 }
 
+export function noSuchRoute(): never {
+  throw new Refusal('not_found');
+}
+
 export const answerWithRefusal: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  // A phone that hangs up on a download is no fault of ours.
+  if (error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE') return;
   const refusal = refusalFor(error, request);
   // A reply that has begun is cut, so that it cannot pass for a whole one.
   if (response.headersSent) return void response.destroy();

@@ -41,11 +41,15 @@ export function limitGuesses(db: Database) {
   return async (email: string, address: string | undefined, check: () => Promise<boolean>): Promise<boolean> => {
     const key = keyOf(email, address);
     await checkOpen(key);
-    const right = await check();
-    // Guesses sent all at once pass the first check together, so none is answered without a second.
-    await checkOpen(key);
-    if (right) await wrongTries.delete(key);
-    else if ((await wrongTries.penalty(key)).consumedPoints >= WRONG_TRIES) await wrongTries.block(key, WAIT_SECONDS);
-    return right;
+    // Guesses sent all at once pass that check together, so each is judged again once its outcome is known.
+    if (await check()) {
+      await checkOpen(key);
+      await wrongTries.delete(key);
+      return true;
+    }
+    const {consumedPoints} = await wrongTries.penalty(key);
+    if (consumedPoints > WRONG_TRIES) throw new Refusal('too_many_attempts');
+    if (consumedPoints === WRONG_TRIES) await wrongTries.block(key, WAIT_SECONDS);
+    return false;
   };
 }

@@ -2,7 +2,7 @@ import type {Entry, Page} from '@ayar/core/api/records';
 import {type Asset, type Balances, NO_BALANCES} from '@ayar/core/ledger/assets';
 import type {ReceiptType} from '@ayar/core/ledger/lines';
 import {type Day, type Period, shiftDay} from '@ayar/core/text/calendar';
-import {and, desc, eq, gt, inArray, lte, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, inArray, lte} from 'drizzle-orm';
 
 import type {Caller} from '../auth/caller';
 import type {Queries} from '../db/database';
@@ -61,18 +61,19 @@ function findSeqs(db: Queries, shopId: string, {span, clientId, staffId, kind, t
       type && eq(table.type, type),
     );
 
-  if (clientId) {
-    const where = and(matches(postings), eq(postings.clientId, clientId), asset && eq(postings.asset, asset));
+  if (clientId || asset) {
+    const where = and(
+      matches(postings),
+      clientId ? eq(postings.clientId, clientId) : undefined,
+      asset && eq(postings.asset, asset),
+    );
     return readPage(db.selectDistinct({cursor: postings.seq, item: postings.seq}).from(postings), {
       ...page,
       by: postings.seq,
       where,
     });
   }
-  const touchesAsset =
-    asset &&
-    sql`exists (select from ${receipts} where ${itsReceipt} and ${receipts.changes} @> ${JSON.stringify([{asset}])})`;
-  const where = and(matches(entries), staffId ? eq(entries.staffId, staffId) : undefined, touchesAsset);
+  const where = and(matches(entries), staffId ? eq(entries.staffId, staffId) : undefined);
   return readPage(db.select({cursor: entries.seq, item: entries.seq}).from(entries), {...page, by: entries.seq, where});
 }
 

@@ -34,7 +34,7 @@ function postingsOf({reverses, issues, effects}: Booking) {
   ];
 }
 
-function issuedWithOf({
+export function issuedWithOf({
   shop,
   client,
   toClient,

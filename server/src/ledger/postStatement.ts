@@ -20,7 +20,7 @@ const amounts = (name: string) => value(name, 'numeric[]');
  *
  * Every part hangs on `shop`, so the shop's row is locked first, and nothing at all is written if its terms have
  * changed or its day has turned since they were read. Balances may have moved in the meantime, so they are added to
- * and never set; one that would dip below zero is given that negative value, and the table's check undoes the lot.
+ * and never set; one that would dip below zero is given the negative dip itself, and the table's check undoes the lot.
  */
 export const postStatement = prepared(db => {
   const step = (name: string, statement: ReturnType<typeof sql>) => db.$with(name, {}).as(statement);
@@ -40,7 +40,7 @@ export const postStatement = prepared(db => {
   const moved = step(
     'moved',
     sql`update ${clients} as client set
-          balances = add_amounts(balances, case when 0 <= all(add_amounts(balances, move.dip)) then move.net else move.dip end),
+          balances = case when 0 <= all(add_amounts(balances, move.dip)) then add_amounts(balances, move.net) else move.dip end,
           revision = shop.revision - move.back,
           last_receipt_at = shop.at
         from shop, (values (${clientId}, ${amounts('clientNet')}, ${amounts('clientDip')}, 0),

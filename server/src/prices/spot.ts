@@ -19,12 +19,14 @@ export const jsonFeed =
   async (metal, signal) => {
     const response = await fetch(urls[metal], {signal, headers: {Accept: 'application/json'}});
     if (!response.ok) throw new Error(`The ${metal} feed answered ${response.status}`);
-    return dottedPath
-      .split('.')
-      .reduce((node, step) => (node as Record<string, unknown> | undefined)?.[step], await response.json());
+    // A parser's message quotes the reply, which may repeat the key in the feed's address.
+    const reply: unknown = await response.json().catch(() => {
+      throw new Error(`The ${metal} feed gave no whole JSON reply`);
+    });
+    return dottedPath.split('.').reduce((node, step) => (node as Record<string, unknown> | undefined)?.[step], reply);
   };
 
-/** Asks the feed at most once a minute, and never passes on a figure that cannot be a price. */
+/** Keeps a quote for a minute, and never passes on a figure that cannot be a price. */
 export function spotQuoter(feed: SpotFeed | undefined, clock: Clock, logger: Logger): () => Promise<Spot> {
   let cached: {until: number; quote: Promise<Spot>} | undefined;
 

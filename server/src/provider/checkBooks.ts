@@ -2,7 +2,7 @@ import {amountOf, ASSETS, type Balances, NO_BALANCES} from '@ayar/core/ledger/as
 import {exact} from '@ayar/core/ledger/decimal';
 import {effectsOf, reversalOf} from '@ayar/core/ledger/effects';
 import {addBalances, ownStockMovedBy, stockMovedBy, totalOf} from '@ayar/core/ledger/totals';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 
 import {readClients} from '../clients/queries';
 import {type Database, type Queries, snapshot, theRow} from '../db/database';
@@ -33,7 +33,8 @@ class Replay {
   postingCount = 0;
 
   compare(what: string, stored: string | number | undefined, expected: string | number): void {
-    if (stored !== undefined && exact(String(stored)).eq(String(expected))) return;
+    // What was altered may be no number at all: PostgreSQL would hold NaN or NULL here.
+    if (/^-?\d+(\.\d+)?$/.test(String(stored)) && exact(String(stored)).eq(String(expected))) return;
     this.faults.push(`${what}: stored ${stored ?? 'nothing'}, should be ${expected}`);
   }
 
@@ -64,6 +65,9 @@ class Replay {
       this.compare(`${what} in`, posting?.amountIn, effect.in);
       this.compare(`${what} out`, posting?.amountOut, effect.out);
       this.compare(`${what} balance`, posting?.balanceAfter, held[asset]);
+      if (!issued) continue;
+      const printed = receipt.changes.find(change => change.clientId === clientId && change.asset === asset);
+      this.compare(`receipt ${number}, ${asset} printed balance`, printed?.after, held[asset]);
     }
     this.postingCount += effects.length;
     this.stock = addBalances(this.stock, stockMovedBy({type, effects}));
@@ -130,7 +134,8 @@ export const checkBooks = (database: Database, shopId: string): Promise<string[]
     replay.compareEach('stock', shop.stock, replay.stock);
     replay.compareEach('owed to clients', shop.owed, replay.owed);
     replay.compare('next receipt number', shop.nextReceiptNo, replay.lastNumber + 1);
-    replay.compare('count of receipts', await db.$count(receipts, eq(receipts.shopId, shopId)), replay.lastNumber);
+    const numbered = and(eq(receipts.shopId, shopId), gt(receipts.number, 0));
+    replay.compare('count of receipts', await db.$count(receipts, numbered), replay.lastNumber);
     replay.compare('count of postings', await db.$count(postings, eq(postings.shopId, shopId)), replay.postingCount);
     return replay.faults;
   });

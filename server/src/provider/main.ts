@@ -21,6 +21,7 @@ import {
 } from './shops';
 
 const FAULTS_SHOWN = 50;
+const TIMEOUT_MS = 120_000;
 const PASSWORD_OPTION = [
   '--password-stdin',
   'read the password from standard input; without it, one is generated and printed once',
@@ -33,8 +34,9 @@ const say = (...columns: (string | number)[]) =>
 const inOffice =
   <Options>(run: (office: Office, options: Options) => Promise<unknown>) =>
   async (options: Options) => {
-    const db = openDatabase(databaseSettings(process.env).DATABASE_URL, 2);
-    await applyMigrations(db);
+    const {DATABASE_URL: databaseUrl} = databaseSettings(process.env);
+    await applyMigrations(databaseUrl);
+    const db = openDatabase(databaseUrl, 1, TIMEOUT_MS);
     await run({db, clock: () => new Date()}, options);
     await db.$client.end();
   };
@@ -122,9 +124,12 @@ program
 program
   .command('check-books')
   .description("recompute every shop's balances, totals and numbering; exits 1 and names what differs")
+  .option('--shop <id>', 'check only this shop')
   .action(
-    inOffice(async office => {
-      for (const shop of await listShops(office)) {
+    inOffice(async (office, {shop: only}: {shop?: string}) => {
+      const shops = (await listShops(office)).filter(({id}) => !only || id === only);
+      if (only && shops.length === 0) throw new Error(`No shop has the id ${only}.`);
+      for (const shop of shops) {
         const faults = await checkBooks(office.db, shop.id);
         say(
           `${shop.name} (${shop.id}): ${faults.length > 0 ? `differences: ${faults.length}` : `the books agree; receipts: ${shop.receipts}`}`,

@@ -5,13 +5,14 @@ import * as field from '@ayar/core/api/fields';
 import type {Account, Staff} from '@ayar/core/api/records';
 import {LIMITS} from '@ayar/core/limits';
 import {DEFAULT_TIME_ZONE, isTimeZone} from '@ayar/core/text/calendar';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, sql} from 'drizzle-orm';
 
 import {hashPassword} from '../auth/passwords';
 import type {Context} from '../context';
 import {type Queries, theRow, transaction} from '../db/database';
 import {shopRecord, staffRecord} from '../db/records';
 import {clients, sessions, shops, staff} from '../db/schema';
+import {sendHints} from '../events/bus';
 import {lockShop, type Writing} from '../shop/lock';
 import {addMember, changeMember} from '../staff/members';
 
@@ -26,6 +27,7 @@ export interface NewShop {
 }
 
 async function asProvider(tx: Queries, shopId: string, now: Date): Promise<Writing> {
+  await sendHints(tx, [[shopId, ['shop']]]);
   return {tx, shopId, seq: await lockShop(tx, shopId), now: now.toISOString(), by: null};
 }
 
@@ -55,7 +57,7 @@ export const listShops = ({db}: Office) =>
       id: shops.id,
       name: shops.name,
       owners: sql<string>`(select string_agg(email, ' ' order by seq) from ${staff} where shop_id = shops.id and role = 'owner' and active)`,
-      clients: db.$count(clients, eq(clients.shopId, shops.id)),
+      clients: db.$count(clients, and(eq(clients.shopId, shops.id), gt(clients.code, 0))),
       receipts: sql<number>`${shops.nextReceiptNo} - 1`,
       suspended: shops.suspended,
     })
@@ -76,12 +78,12 @@ export async function resetOwnerPassword({db, clock}: Office, ownerEmail: string
 }
 
 /** Nobody can sign in to a suspended shop, but its receipts still verify. Returns the shop's name. */
-export const setSuspended = ({db}: Office, shopId: string, suspended: boolean): Promise<string> =>
+export const setSuspended = ({db, clock}: Office, shopId: string, suspended: boolean): Promise<string> =>
   transaction(db, async tx => {
     const id = parseInput(field.id, shopId, '--shop');
     const [shop] = await tx.update(shops).set({suspended}).where(eq(shops.id, id)).returning({name: shops.name});
     if (!shop) throw new Error(`No shop has the id ${id}.`);
-    await lockShop(tx, id);
+    await asProvider(tx, id, clock());
     if (suspended) await tx.update(sessions).set({revoked: true}).where(eq(sessions.shopId, id));
     return shop.name;
   });

@@ -6,10 +6,9 @@ import {attempt, found} from '@ayar/core/refusal';
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import {brokenConstraint} from '../db/database';
-import {requestKeys} from '../db/schema';
 import {post, postLocked} from '../ledger/post';
 import {findPriceSet} from '../prices/queries';
-import {fingerprintOf, readKey} from '../shop/keys';
+import {cancelUnusedKey, fingerprintOf, readKey} from '../shop/keys';
 import {withShopLock} from '../shop/lock';
 import {findReceipt, readReceipt, theReceipt} from './queries';
 
@@ -51,9 +50,9 @@ export async function issueReceipt(
   );
 }
 
-/** Answers "was it saved?" for good. Claiming the key waits for a write that holds it, and stops one that comes later. */
+/** Answers "was it saved?" for good. */
 export async function settleKey(context: Context, shopId: string, key: string): Promise<Receipt | null> {
-  await context.db.insert(requestKeys).values({shopId, key}).onConflictDoNothing();
+  await cancelUnusedKey(context.db, shopId, key);
   const use = await readKey(context.db, shopId, key);
   return (use?.recordId && (await findReceipt(context, theReceipt(shopId, use.recordId)))) || null;
 }

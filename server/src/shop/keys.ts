@@ -2,10 +2,10 @@ import {hash} from 'node:crypto';
 
 import {canonicalRequest, type KeyUse, replayOf} from '@ayar/core/api/admit';
 import type {RouteName} from '@ayar/core/api/routes';
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
 
 import type {Queries} from '../db/database';
-import {requestKeys} from '../db/schema';
+import {requestKeys, shops} from '../db/schema';
 import type {Writing} from './lock';
 
 export const fingerprintOf = (name: RouteName, body: unknown): string =>
@@ -17,6 +17,13 @@ export async function readKey(db: Queries, shopId: string, key: string): Promise
     .from(requestKeys)
     .where(and(eq(requestKeys.shopId, shopId), eq(requestKeys.key, key)));
   return use;
+}
+
+/** It queues on the shop's row like any write, so it cannot come between a request's look at its key and its use of it. */
+export async function cancelUnusedKey(db: Queries, shopId: string, key: string): Promise<void> {
+  await db.execute(sql`
+    insert into ${requestKeys} (shop_id, key) select id, ${key} from ${shops} where id = ${shopId} for no key update
+    on conflict do nothing`);
 }
 
 /** Creates a record, unless its key has already made one, which is then read back. */

@@ -8,7 +8,7 @@ import type {ErrorRequestHandler, Express, Request, Response} from 'express';
 
 import type {Context} from '../context';
 import {receipts} from '../db/schema';
-import {refusalFor} from '../http/errors';
+import {noSuchRoute, refusalFor} from '../http/errors';
 import {askedLanguage} from '../http/language';
 import {limitByAddress} from '../http/limits';
 import {findReceipt} from '../receipts/queries';
@@ -25,7 +25,7 @@ const sendPage = (response: Response, page: string) =>
 export function verifyRoutes(app: Express, context: Context): void {
   const countVerification = limitByAddress(context.db, 'verify', VERIFICATIONS_PER_MINUTE);
 
-  app.get('/verify{/:token}', async (request, response) => {
+  app.get('/verify/:token', async (request, response) => {
     await countVerification(request.ip);
     const token = found(readToken(request.params.token ?? ''));
     sendPage(
@@ -38,7 +38,7 @@ export function verifyRoutes(app: Express, context: Context): void {
     const refusal = refusalFor(error, request);
     sendPage(response.status(refusal.status), refusalPage(refusal, languageOf(request)));
   };
-  app.use('/verify', answerWithPage);
+  app.use('/verify', noSuchRoute, answerWithPage);
 
   for (const name of Object.keys(FONTS)) {
     const font = readFileSync(require.resolve(`vazirmatn/fonts/webfonts/Vazirmatn-${name}.woff2`));

@@ -1,7 +1,8 @@
 import {sql} from 'drizzle-orm';
-import {boolean, check, index, integer, pgTable, primaryKey, text, unique, uuid} from 'drizzle-orm/pg-core';
+import {boolean, check, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 
 import {amounts, instant, revision} from './columns';
+import {idWithinShop, listIndex} from './indexes';
 import {shopId} from './shops';
 
 export const clients = pgTable(
@@ -20,9 +21,9 @@ export const clients = pgTable(
     revision: revision(),
   },
   table => [
-    primaryKey({columns: [table.shopId, table.id]}),
-    unique('clients_code').on(table.shopId, table.code),
-    index().on(table.shopId, table.revision),
+    idWithinShop(table),
+    listIndex(uniqueIndex('clients_code'), table.shopId, table.code),
+    listIndex(index(), table.shopId, table.revision),
     check('balances_not_negative', sql`0 <= all(${table.balances})`),
   ],
 );

@@ -1,9 +1,10 @@
 import {CORRECTION_STATUSES} from '@ayar/core/api/records';
 import type {Line} from '@ayar/core/ledger/lines';
 import {sql} from 'drizzle-orm';
-import {index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {index, jsonb, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 
 import {instant, revision} from './columns';
+import {idWithinShop, listIndex} from './indexes';
 import {receiptOfShop} from './ledger';
 import {staffOfShop} from './staff';
 
@@ -27,8 +28,8 @@ export const corrections = pgTable(
     decisionNote: text(),
   },
   table => [
-    primaryKey({columns: [table.shopId, table.id]}),
-    index().on(table.shopId, table.seq),
+    idWithinShop(table),
+    listIndex(index(), table.shopId, table.seq),
     uniqueIndex('corrections_one_pending')
       .on(table.shopId, table.receiptId)
       .where(sql`${table.status} = 'pending'`),

@@ -14,13 +14,13 @@ import {
   pgTable,
   primaryKey,
   text,
-  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import {clients} from './clients';
 import {amounts, instant, revision} from './columns';
+import {idWithinShop, listIndex} from './indexes';
 import {priceSets} from './prices';
 import {staffOfShop} from './staff';
 
@@ -51,8 +51,8 @@ export const receipts = pgTable(
     issuedWith: jsonb().$type<IssuedWith>().notNull(),
   },
   table => [
-    primaryKey({columns: [table.shopId, table.id]}),
-    unique('receipts_number').on(table.shopId, table.number),
+    idWithinShop(table),
+    listIndex(uniqueIndex('receipts_number'), table.shopId, table.number),
     uniqueIndex('receipts_one_replacement')
       .on(table.replacesId)
       .where(sql`${table.replacesId} is not null`),
@@ -105,6 +105,9 @@ export const postings = pgTable(
   table => [
     primaryKey({columns: [table.shopId, table.clientId, table.seq, table.asset]}),
     index('postings_by_holding').on(table.shopId, table.clientId, table.asset, table.seq),
+    index('postings_by_asset')
+      .on(table.shopId, table.asset, table.seq)
+      .where(sql`${table.kind} = 'receipt'`),
     foreignKey({
       name: 'postings_client',
       columns: [table.shopId, table.clientId],

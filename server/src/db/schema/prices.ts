@@ -1,8 +1,9 @@
 import {PRICE_SOURCES} from '@ayar/core/api/records';
 import type {MetalPrices} from '@ayar/core/ledger/prices';
-import {date, index, jsonb, numeric, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {date, index, jsonb, numeric, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 
 import {instant, revision} from './columns';
+import {idWithinShop, listIndex} from './indexes';
 import {staffOfShop} from './staff';
 
 export const priceSets = pgTable(
@@ -22,8 +23,9 @@ export const priceSets = pgTable(
     setByName: text().notNull(),
   },
   table => [
-    primaryKey({columns: [table.shopId, table.id]}),
-    index().on(table.shopId, table.date, table.seq),
+    idWithinShop(table),
+    listIndex(index(), table.shopId, table.date),
+    listIndex(index(), table.shopId, table.seq),
     staffOfShop('price_sets_staff', table.shopId, table.setBy),
   ],
 );
