@@ -78,11 +78,7 @@ test('a long statement is an A4 PDF with its headings on every page', async ({sh
   expect([paper.body.match(/<thead>/g).length, paper.body.includes('60.000 g')]).toEqual([3, true]);
 });
 
-test('the list is searched and sorted on the phone, and follows other phones by itself', async ({
-  shop,
-  phone,
-  page,
-}) => {
+test('the list is searched and sorted on the phone, and follows other phones by itself', async ({shop, phone}) => {
   const expectClients = patterns => phone.expectRows(/24k 10\d\d/, patterns);
   const sherko = await shop.addClient('شێرکۆ', {phone: '07501234567'});
   await phone.signIn(shop.owner);

@@ -59,9 +59,11 @@ test("ten lines fit one page of every paper, in a language other than the screen
   expect(roll.html).toContain('lang="ckb" dir="rtl"');
   expect(roll.body).toMatch(/1,000,000,000.*&lt;img src=x&gt;/s);
   expect(roll.body).not.toContain('واژۆ');
+  await phone.choose('A5');
+  expect(await pagesOf(await sharePaper(phone))).toEqual([[148, 210]]);
   await phone.choose('A4');
   const sheet = await sharePaper(phone);
-  expect((await pagesOf(sheet))[0]).toEqual([210, 297]);
+  expect(await pagesOf(sheet)).toEqual([[210, 297]]);
   expect(sheet.body).toContain('واژۆی کڕیار');
 });
 

@@ -1,5 +1,5 @@
 import {LIGHT} from '@ayar/core/palette';
-import {type Day, dayToDate} from '@ayar/core/text/calendar';
+import {type Day, dayToDate, shiftDay} from '@ayar/core/text/calendar';
 import {useState} from 'react';
 import {View} from 'react-native';
 import Svg, {Circle, Path} from 'react-native-svg';
@@ -29,9 +29,10 @@ export function AreaChart({label, points, kind}: AreaChartProps) {
   const high = Math.max(...values);
   const low = kind === 'balance' ? 0 : Math.min(...values) - (high - Math.min(...values) || 1) * 0.15;
   const time = (date: Day) => dayToDate(date).getTime() - dayToDate(first.date).getTime();
-  const x = (date: Day) => (time(date) / time(last.date)) * (width - INSET);
+  const end = kind === 'balance' ? shiftDay(last.date, 1) : last.date;
+  const x = (date: Day) => (time(date) / time(end)) * (width - INSET);
   const y = (value: string) => HEIGHT - INSET - ((Number(value) - low) / (high - low || 1)) * (HEIGHT - 2 * INSET);
-  const line = `M0 ${y(first.value)}${points.map(({date, value}) => (kind === 'balance' ? `H${x(date)}V${y(value)}` : `L${x(date)} ${y(value)}`)).join('')}`;
+  const line = `M0 ${y(first.value)}${points.map(({date, value}) => (kind === 'balance' ? `H${x(date)}V${y(value)}` : `L${x(date)} ${y(value)}`)).join('')}H${x(end)}`;
 
   return (
     <View
@@ -43,7 +44,7 @@ export function AreaChart({label, points, kind}: AreaChartProps) {
       <Svg width={width} height={HEIGHT}>
         <Path d={`${line}V${HEIGHT}H0Z`} fill={LIGHT.gold} fillOpacity={0.16} />
         <Path d={line} stroke={LIGHT.gold} strokeWidth={2} strokeLinejoin="round" fill="none" />
-        <Circle cx={x(last.date)} cy={y(last.value)} r={3.5} fill={LIGHT.gold} />
+        <Circle cx={x(end)} cy={y(last.value)} r={3.5} fill={LIGHT.gold} />
       </Svg>
       <View className="flex-row justify-between pt-1">
         <Text variant="caption" colour="mist">

@@ -17,7 +17,7 @@ import {TextField, type TextFieldProps} from './TextField';
 /** A form checked by the schema that the server uses, with the same messages. */
 export function useSchemaForm<Typed extends FieldValues, Parsed>(
   schema: z.ZodType<Parsed, Typed>,
-  defaultValues: DefaultValues<Typed>,
+  defaultValues: NoInfer<DefaultValues<Typed>>,
 ) {
   const explain = useExplain();
   return useForm<Typed, unknown, Parsed>({

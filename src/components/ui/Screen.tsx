@@ -13,6 +13,8 @@ import {OfflineBanner} from './OfflineBanner';
 import {Awaiting, type Loadable} from './States';
 import {Text} from './Text';
 
+const LONG_TITLE = 26;
+
 interface ScreenProps {
   title: string;
   subtitle?: string;
@@ -46,7 +48,11 @@ export function Screen({title, subtitle, actions, footer, list, children}: Props
             />
           )}
           <View className="flex-1">
-            <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+            <Text
+              variant={isTab ? 'title' : 'heading'}
+              role="heading"
+              numberOfLines={3}
+              className={title.length > LONG_TITLE ? 'text-[15px]/[22px]' : undefined}>
               {title}
             </Text>
             {subtitle ? (

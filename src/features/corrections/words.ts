@@ -45,6 +45,11 @@ export const useWords = defineWords('corrections', {
     ar: 'رصيد {{asset}} بعد الموافقة',
     ku: 'باڵانسی {{asset}} ئەگەر پەسەند بکرێت',
   },
+  pricedOn: {
+    en: 'At the prices set on {{time}}',
+    ar: 'بالأسعار المحدَّدة في {{time}}',
+    ku: 'بەو نرخانەی لە {{time}} دانراون',
+  },
   worthToClient: {en: 'Worth to the client', ar: 'قيمة التغيير للزبون', ku: 'بەهای گۆڕانەکە بۆ کڕیار'},
   approve: {en: 'Approve', ar: 'موافقة', ku: 'پەسەندکردن'},
   reject: {en: 'Reject', ar: 'رفض', ku: 'ڕەتکردنەوە'},

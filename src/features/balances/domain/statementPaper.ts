@@ -11,10 +11,10 @@ import {useWords} from '../words';
 import {accountsOf, counterpartOf, runningBalance, type WholeStatement} from './entries';
 
 /** Pages are cut here, since iOS does not repeat a table's headings. This many leave room for the longest names. */
-const ROWS_PER_PAGE = 28;
+const ROWS_PER_PAGE = 27;
 
 const STYLE = `
-  body{font-size:9pt;line-height:1.5}
+  body{line-height:1.5}
   section{padding:12mm 12mm 0}
   section+section{break-before:page}
   header{display:flex;justify-content:space-between;padding-bottom:8pt}
@@ -22,9 +22,9 @@ const STYLE = `
   header div+div{text-align:end}
   h1,h2{font-size:13pt}
   table{width:100%;border-collapse:collapse;table-layout:fixed}
-  th,td{height:19pt;padding:0 3pt;text-align:start;white-space:nowrap;border-bottom:.4pt solid #999}
+  th,td{height:22pt;padding:0 3pt;text-align:start;white-space:nowrap;border-bottom:.4pt solid #999}
   th{border-top:1.2pt solid #000;border-bottom:1.2pt solid #000}
-  .details{overflow:hidden;text-overflow:ellipsis}
+  .details{font-size:8pt;line-height:10.5pt;max-height:21pt;white-space:normal;overflow:hidden}
   .number{text-align:end}
   .opening,.closing{font-weight:700}
   .closing td{border-bottom:1.2pt solid #000}
@@ -48,7 +48,7 @@ export function statementPaper(statement: WholeStatement, language: Language): P
     ...moved.map(({entry: {kind, at, receipt}, movement}) => {
       const balance = runningBalance(movement);
       return markup`<tr><td>${figures.assetShort(asset)}</td><td>${dates.dateTime(at)}</td><td>${receipt.number}</td>
-        <td class="details">${dotted(kind === 'reversal' && common('reversal'), common(receipt.type), counterpartOf(receipt, client.id, language))}</td>
+        <td><p class="details">${dotted(kind === 'reversal' && common('reversal'), common(receipt.type), counterpartOf(receipt, client.id, language))}</p></td>
         <td class="number">${figures.signed(asset, movement.amount)}</td><td class="number">${balance && figures.amount(asset, balance)}</td></tr>`;
     }),
     edge('closing', asset, closing),
@@ -71,5 +71,14 @@ export function statementPaper(statement: WholeStatement, language: Language): P
     ) => markup`<section>${head}<table>${headings}<tbody>${rows.slice(page * ROWS_PER_PAGE, (page + 1) * ROWS_PER_PAGE)}</tbody></table>
       <footer>${words('page', {page: page + 1, pages})}</footer></section>`,
   );
-  return {paper: 'A4', ...SHEETS.A4, language, title: words('statement'), css: STYLE, body: markup`${body}`};
+  return {
+    paper: 'A4',
+    ...SHEETS.A4,
+    language,
+    title: words('statement'),
+    typePt: 9,
+    onePage: false,
+    css: STYLE,
+    body: markup`${body}`,
+  };
 }

@@ -12,7 +12,7 @@ import {Icon, Spread, Text} from '@/components/ui';
 import {useParties} from '@/features/clients/data/clients';
 import {usePrices} from '@/features/prices/data/prices';
 import {usePricedCaption} from '@/features/prices/presentation/ValueFigure';
-import {useFigures} from '@/i18n/formats';
+import {useDates, useFigures} from '@/i18n/formats';
 
 import {useWords} from '../words';
 
@@ -35,6 +35,7 @@ function Worth({effects, prices}: {effects: Effect[]; prices: PriceSet}) {
 export function IfApproved({receipt, lines}: {receipt: Receipt; lines: Line[]}) {
   const words = useWords();
   const figures = useFigures();
+  const dates = useDates();
   const {latest} = usePrices();
   const {parties, complete} = useParties(receipt);
   const effects = correctionEffects(receipt, lines).filter(effect => !isZero(effect.net));
@@ -57,6 +58,7 @@ export function IfApproved({receipt, lines}: {receipt: Receipt; lines: Line[]}) 
           </View>
         </Spread>
       ))}
+      {receipt.prices && <Text variant="label">{words('pricedOn', {time: dates.dateTime(receipt.prices.at)})}</Text>}
       {receipt.prices && <Worth effects={effects} prices={receipt.prices} />}
       {receipt.prices && latest && latest.id !== receipt.prices.id && <Worth effects={effects} prices={latest} />}
     </View>

@@ -57,18 +57,14 @@ export function receiptPaper(
         ),
       ),
     ),
-    (prices || metals.length > 0) &&
+    prices &&
       group(
         'ruled',
-        ...(prices
-          ? [
-              text(words('prices'), 'bold'),
-              ...metals.map(metal => fact(figures.assetShort(metal), figures.typedPrice(metal, prices))),
-              fact(common('usdToIqd'), figures.rate(prices.usdToIqd)),
-            ]
-          : []),
-        metals.length > 0 && fact(figures.weight('1', 'mithqal'), figures.weight(mithqalGrams, 'g')),
+        text(words('prices'), 'bold'),
+        ...metals.map(metal => fact(figures.assetShort(metal), figures.typedPrice(metal, prices))),
+        fact(common('usdToIqd'), figures.rate(prices.usdToIqd)),
       ),
+    metals.length > 0 && text(`${figures.weight('1', 'mithqal')} = ${figures.weight(mithqalGrams, 'g')}`, 'aside'),
     receipt.note && group('ruled', text(`${common('note')}: ${figures.name(receipt.note)}`)),
     withBalances &&
       type !== 'transfer' &&
@@ -77,12 +73,15 @@ export function receiptPaper(
         text(words('balanceAfter'), 'bold'),
         ...receipt.changes.map(change => amount(change.asset, change.after)),
       ),
-    (paper !== '80mm' || type !== 'bring') && signatures([words('clientSignature'), words('staffSignature')]),
     group(
-      'centred',
-      qr(receipt.verifyUrl),
-      text(figures.ltr(spacedToken(receipt.verifyToken)), 'token'),
-      text(words('scanToCheck')),
+      'ruled foot',
+      (paper !== '80mm' || type !== 'bring') && signatures([words('clientSignature'), words('staffSignature')]),
+      group(
+        'centred',
+        qr(receipt.verifyUrl),
+        text(figures.ltr(spacedToken(receipt.verifyToken)), 'token'),
+        text(words('scanToCheck'), 'aside'),
+      ),
     ),
   );
 }

@@ -79,6 +79,7 @@ const STYLE = `
   .line{padding:.25em 0;break-inside:avoid}
   .line+.line{border-top:.6pt dotted}
   .large{font-size:1.45em;font-weight:700}
+  .aside{font-size:.85em;text-align:center}
   .bold{font-weight:700}
   .token{font-weight:700;letter-spacing:.08em}
   .pair{display:flex;justify-content:space-between}
@@ -90,9 +91,20 @@ const STYLE = `
   .across{position:fixed;top:0;left:0;width:100%;height:62%;overflow:hidden;display:flex;align-items:center;justify-content:center}
   .across p{transform:rotate(-30deg);font-weight:700;opacity:.17;white-space:nowrap}`;
 
-const ROLL_STYLE = 'body{padding:3mm 4.1mm}small{display:block}.across p{font-size:3.6em}';
-const SHEET_STYLE =
-  '@page{margin:8mm 0}body{padding:2mm 9%}svg{width:9.5em;height:9.5em}.figure{display:flex;flex-direction:row-reverse;align-items:baseline}.figure b{min-width:8em}.across p{font-size:6.5em}';
+const ROLL_STYLE = `
+  body{padding:3mm 4.1mm}
+  small{display:block}
+  .across p{font-size:3.6em}`;
+
+const SHEET_STYLE = `
+  body{padding:8mm 9% 4mm;line-height:1.45}
+  svg{width:30mm;height:30mm}
+  .figure{display:flex;flex-direction:row-reverse;align-items:baseline}
+  .figure b{min-width:8em}
+  .foot{display:flex;align-items:center;justify-content:space-between}
+  .foot .signatures{width:54%}
+  .foot .centred{width:42%}
+  .across p{font-size:6.5em}`;
 
 /** The one template: black on white, on an 80 mm roll as long as it needs, or on a sheet. */
 export function slip(
@@ -105,7 +117,9 @@ export function slip(
     paper,
     language,
     title,
-    css: `${STYLE}body{font-size:${TYPE_PT[paper]}pt}${paper === '80mm' ? ROLL_STYLE : SHEET_STYLE}`,
+    typePt: TYPE_PT[paper],
+    onePage: true,
+    css: STYLE + (paper === '80mm' ? ROLL_STYLE : SHEET_STYLE),
     body: markup`${present.map(part => part.html)}`,
     // A page wider than it is long would be turned on its side by the printer.
     ...(paper === '80mm' ? {widthPt: ROLL_WIDTH_PT, heightPt: Math.max(rollPt, ROLL_WIDTH_PT + 1)} : SHEETS[paper]),

@@ -44,7 +44,7 @@ export function OwnStockFormScreen({route}: ScreenProps<'OwnStockForm'>) {
       <Segmented
         label={words('direction')}
         options={STOCK_DIRECTIONS}
-        value={watch().direction}
+        value={watch('direction')}
         nameOf={option => words(option)}
         onChange={direction => setValue('direction', direction)}
       />
