@@ -4,7 +4,7 @@ import type {Config} from 'tailwindcss';
 import {LIGHT} from './core/src/palette';
 
 export default {
-  content: ['./App.tsx', './{src,platform}/**/*.{ts,tsx}'],
+  content: ['./App.tsx', './{src,platform}/**/*.{ts,tsx}', '!./**/*.test.*'],
   presets: [nativewind],
   // Android finds a font by its file's name and ignores weights, so each weight is a family of its own.
   corePlugins: {fontWeight: false},
