@@ -13,6 +13,9 @@ const shippedAsSource = [
   'nativewind',
   'lucide-react-native',
   'uuid',
+  'p-queue',
+  'p-timeout',
+  'partysocket',
 ];
 
 module.exports = {
@@ -29,9 +32,11 @@ module.exports = {
     {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
+      // The preset assumes iOS, which has no back button. Tests of the other platform change Platform.OS.
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/platform/**/*.test.{ts,tsx}'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', './test/phone/setup.js'],
       transform: {'\\.mjs$': 'babel-jest'},
       transformIgnorePatterns: [`node_modules/(?!(${shippedAsSource.join('|')}))`],
     },
