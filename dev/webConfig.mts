@@ -14,7 +14,6 @@ export const LOOPBACK = '127.0.0.1';
 export const webConfig = (serverPort?: number): InlineConfig => ({
   configFile: false,
   root: inProject('dev/web'),
-  cacheDir: inProject('.cache/vite'),
   logLevel: 'error',
   plugins: [rnw({jsxImportSource: 'nativewind'}), pdfRoute()],
   resolve: {alias: {'@': inProject('src')}},
