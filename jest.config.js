@@ -19,13 +19,13 @@ const shippedAsSource = [
 ];
 
 module.exports = {
-  globalSetup: './test/support/jestSetup.js',
-  globalTeardown: './test/support/jestTeardown.js',
   testTimeout: 90_000,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
+      globalSetup: './test/support/jestSetup.js',
+      globalTeardown: './test/support/jestTeardown.js',
       testMatch: ['<rootDir>/{core,server,src,test}/**/*.test.ts'],
       transform: {'\\.[jt]s$': ['babel-jest', forNode]},
     },
