@@ -54,6 +54,12 @@ export const useCommonWords = defineWords('common', {
   inMithqal: {en: 'In mithqal', ar: 'بالمثقال', ku: 'بە مسقاڵ'},
   by: {en: 'by {{name}}', ar: 'بواسطة {{name}}', ku: 'لەلایەن {{name}}'},
   paper: {en: 'Paper', ar: 'الورق', ku: 'کاغەز'},
+  card: {en: 'Client card', ar: 'بطاقة الزبون', ku: 'کارتی کڕیار'},
+  prices: {en: 'Prices', ar: 'الأسعار', ku: 'نرخەکان'},
+  scanCard: {en: 'Scan card', ar: 'مسح البطاقة', ku: 'سکانی کارت'},
+  result: {en: 'Result', ar: 'الناتج', ku: 'ئەنجام'},
+  archived: {en: 'Archived', ar: 'مؤرشف', ku: 'ئەرشیفکراو'},
+  view: {en: 'View', ar: 'العرض', ku: 'پیشاندان'},
   roll: {en: '80 mm', ar: '80 ملم', ku: '80 ملم'},
 
   offline: {en: 'Offline', ar: 'غير متصل', ku: 'ئینتەرنێت نییە'},

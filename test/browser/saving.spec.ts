@@ -87,3 +87,19 @@ test('going back asks before it drops a draft', async ({phone}) => {
   for (const step of ['Back', 'Discard', 'Bring']) await phone.tap(step);
   await expect(phone.field('Quantity')).toHaveValue('');
 });
+
+test('a double tap on Preview does not also confirm', async ({shop, phone, page}) => {
+  const {x, y, width, height} = await phone
+    .button('Confirm')
+    .click({trial: true})
+    .then(() => phone.button('Confirm').boundingBox());
+  await phone.tap('Close');
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5_000);
+  await phone.tap('Preview');
+  await page.clock.runFor(250);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
+  await phone.tap('Close');
+  expect((await shop.balances(client)).G21).toBe('0.000');
+});

@@ -1,12 +1,10 @@
-import {randomUUID} from 'node:crypto';
-
 import {figuresIn} from '@ayar/core/text/figures';
 import {LANGUAGE_NAMES} from '@ayar/core/text/language';
+import {REFUSALS} from '@ayar/core/text/refusals';
 import {expect} from '@playwright/test';
 
-import {DEMO_PASSWORD, DEMO_STAFF} from '../../dev/demo/logins';
-import {seedDemoShop} from '../../dev/demo/seed';
-import {clientFor} from '../../src/api/client';
+import {DEMO_PASSWORD} from '../../dev/demo/logins';
+import {createHttpBackend} from '../../src/api/httpBackend';
 import {useWords as alerts} from '../../src/features/alerts/words';
 import {useWords as balances} from '../../src/features/balances/words';
 import {useWords as clients} from '../../src/features/clients/words';
@@ -21,36 +19,17 @@ import {useWords as settings} from '../../src/features/settings/words';
 import {useWords as staff} from '../../src/features/staff/words';
 import {useWords as vault} from '../../src/features/vault/words';
 import {useCommonWords as common} from '../../src/i18n/common';
-import {startTestServer} from '../support/backends';
-import {line} from '../support/shop';
-
-const USUAL = {name: {en: 'Aram Karim', ar: 'حيدر جاسم', ku: 'هێمن کەریم'}, lines: ['50 G24', '21 mithqal G21', '6 G18', '2450 USD', '1750000 IQD']};
-const LONG_NAME = 'دڵشاد ڕێبوار گۆران ڤیان عەبدولڕەحمان محەممەد';
-const EXTREME = {
-  name: {en: 'Abdulrahman Mohammed Abdulkarim Al-Barzanji', ar: LONG_NAME, ku: LONG_NAME},
-  lines: ['98765.432 G24', '19999.999 mithqal G21', '6 G18', '654321.09 USD', ...Array(3).fill('1000000000 IQD')],
-};
-
-/** The demo shop, under emails of its own, with one more client, who is the one that the tour visits. */
-async function setScene({name, lines}, language) {
-  const tag = randomUUID().slice(0, 4);
-  const team = Object.fromEntries(Object.entries(DEMO_STAFF).map(([role, member]) => [role, {...member, email: member.email.replace('@', `@${tag}.`)}]));
-  let time;
-  const server = await startTestServer({clock: () => time ?? new Date()});
-  await seedDemoShop({...server, setClock: to => (time = to)}, team);
-  const call = clientFor(server.backend, await clientFor(server.backend, {})('signIn', {body: {...team.cashier, password: DEMO_PASSWORD}}));
-  const client = await call('addClient', {body: {name: name[language], phone: '07500001041'}});
-  await call('issueReceipt', {key: randomUUID(), body: {type: 'bring', clientId: client.id, lines: lines.map(line)}});
-  await server.stop();
-  return {team, client};
-}
+import {enterShop} from '../support/shop';
+import {setScene} from './scene';
 
 /** Walks every screen, sheet and state, and calls `look` with a name at each. */
 export async function tour(phone, {language, extreme}, look) {
-  const {team, client} = await setScene(extreme ? EXTREME : USUAL, language);
+  const {team, client, newOwner} = await setScene({language, extreme});
   const {page} = phone;
   const figures = figuresIn(language);
-  const [tap, open, choose, tab] = ['tap', 'open', 'choose', 'tab'].map(action => (words, key) => phone[action](words.in(language)(key)));
+  const [tap, open, choose, tab] = ['tap', 'open', 'choose', 'tab'].map(
+    action => (words, key) => phone[action](words.in(language)(key)),
+  );
   const type = (words, key, text) => phone.type(words.in(language)(key), text);
   const [back, close] = [() => tap(common, 'back'), () => tap(common, 'close')];
   const discard = () => back().then(() => tap(common, 'discard'));
@@ -61,6 +40,15 @@ export async function tour(phone, {language, extreme}, look) {
     await look(name);
   }
   const visit = (name, step, leave = back) => see(name, step).then(leave);
+
+  async function switchTo(email, password) {
+    await tab(common, 'More');
+    await tap(settings, 'signOut');
+    await tap(settings, 'signOut');
+    await phone.choose(LANGUAGE_NAMES[language]);
+    await phone.enter(email, password);
+    await page.getByRole('tablist').waitFor();
+  }
 
   await page.goto(process.env.APP_URL);
   await see('sign-in', phone.choose(LANGUAGE_NAMES[language]));
@@ -91,7 +79,7 @@ export async function tour(phone, {language, extreme}, look) {
   await visit('history-filter', tap(balances, 'filter'), close);
 
   await see('bring', tap(common, 'bring'));
-  await see('bring-ambiguous', type(common, 'quantity', '1,250'));
+  await see('bring-ambiguous', type(common, 'quantity', '1,250'), phone.alert().waitFor());
   await choose(common, 'take');
   await see('take-short', type(common, 'quantity', '100000'));
   await see('transfer', choose(common, 'transfer'));
@@ -101,7 +89,14 @@ export async function tour(phone, {language, extreme}, look) {
   await see('convert', type(common, 'quantity', extreme ? '1111.111' : '4'));
   await visit('pick-asset', open(common, 'asset'), close);
   await see('preview', tap(receipts, 'preview'));
-  await see('receipt', tap(receipts, 'confirm'), page.getByRole('status').waitFor().then(() => page.getByRole('status').waitFor({state: 'hidden'})));
+  await see(
+    'receipt',
+    tap(receipts, 'confirm'),
+    page
+      .getByRole('status')
+      .waitFor()
+      .then(() => page.getByRole('status').waitFor({state: 'hidden'})),
+  );
   await tap(receipts, 'requestCorrection');
   await type(common, 'reason', 'Weighed again.');
   await see('correction-form', type(common, 'quantity', extreme ? '1000' : '3'));
@@ -146,11 +141,36 @@ export async function tour(phone, {language, extreme}, look) {
   await visit('activity', tap(settings, 'activity'));
   await visit('full-export', tap(exporting, 'full'));
   await visit('change-password', tap(settings, 'changePassword'));
-  await visit('sign-out', tap(settings, 'signOut'), () => tap(settings, 'signOut'));
+  await visit('sign-out', tap(settings, 'signOut'), close);
 
-  await phone.choose(LANGUAGE_NAMES[language]);
-  await phone.enter(team.cashier.email, DEMO_PASSWORD);
-  await phone.row(client.code).waitFor();
+  await switchTo(newOwner.email);
+  await see('empty-clients');
+  await visit('empty-prices', tap(prices, 'setPrompt'));
+  await tab(common, 'NewReceipt');
+  await see('convert-without-prices', choose(common, 'convert'));
+  await see('empty-vault', tab(common, 'Vault'));
+  await see('empty-report', tab(common, 'Reports'));
+  await tab(common, 'More');
+  await visit('empty-approvals', tap(corrections, 'approvals'));
+  await page.route('**/activity', route =>
+    route.fulfill({status: 500, json: {code: 'server_fault', message: REFUSALS.server_fault[language]}}),
+  );
+  await visit('failed', tap(settings, 'activity'));
+
+  await switchTo(team.cashier.email, DEMO_PASSWORD);
+  await visit('prices-read-only', open(prices, 'headline'));
+  await phone.open(client.code);
+  await tap(common, 'convert');
+  await type(common, 'quantity', '1');
+  await tap(receipts, 'preview');
+  const {owner} = await enterShop(createHttpBackend(process.env.API_URL), team.owner.email, DEMO_PASSWORD);
+  const {iqdPerMithqal, usdToIqd} = (await owner('getTodaysPrices')).latest;
+  await owner('setPrices', {body: {usdToIqd, iqdPerMithqal: {...iqdPerMithqal, G21: '840000'}}});
+  await see('price-changed', tap(receipts, 'confirm'), phone.group(receipts.in(language)('was')).waitFor());
+  await page.route('**/api/receipts', route => route.fetch().then(() => route.abort()));
+  await see('reply-lost', tap(receipts, 'confirm'), phone.button(receipts.in(language)('openReceipt')).waitFor());
+  for (const leave of [close, back, back]) await leave();
+
   await see('locked', tab(common, 'Vault'));
   await page.context().setOffline(true);
   await see('offline-clients', tab(common, 'Clients'));

@@ -23,7 +23,7 @@ export async function openShop({backend, createShop}, name = 'Test Gold') {
 }
 
 /** A shop with its owner signed in, and shorthands for setting a scene. */
-export async function enterShop(backend, ownerEmail) {
+export async function enterShop(backend, ownerEmail, ownerPassword = PASSWORD) {
   async function signIn(email, password = PASSWORD) {
     const {token, staff} = await clientFor(backend, {})('signIn', {body: {email, password}});
     return Object.assign(clientFor(backend, {token}), {token, staff});
@@ -31,7 +31,7 @@ export async function enterShop(backend, ownerEmail) {
 
   const shop = {
     signIn,
-    owner: await signIn(ownerEmail),
+    owner: await signIn(ownerEmail, ownerPassword),
     async hire(role, staffName = role) {
       const email = ownerEmail.replace('owner', role + randomUUID().slice(0, 4));
       await shop.owner('addStaff', {body: {name: staffName, email, password: PASSWORD, role}});

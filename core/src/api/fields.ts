@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {type Decimal, decimalsIn, exact, isZero, withoutTrailingZeros} from '../ledger/decimal';
 import {LIMITS} from '../limits';
 import {attempt, Refusal} from '../refusal';
-import {withoutInvisibles} from '../text/digits';
+import {foldDigits, withoutInvisibles} from '../text/digits';
 import {tooManyDecimals} from '../text/parseNumber';
 
 /** Makes a zod transform of a rule that throws refusals, so that its message reaches the field. */
@@ -68,7 +68,7 @@ export const id = z.guid().toLowerCase();
 /** Any spelling of an address that someone may sign in with. */
 export const typedEmail = z
   .string()
-  .transform(rule(value => requireText(withoutInvisibles(value), LIMITS.emailLength).toLowerCase()));
+  .transform(rule(value => requireText(foldDigits(value), LIMITS.emailLength).toLowerCase()));
 
 export const email = typedEmail.transform(
   rule(value => {

@@ -19,6 +19,8 @@ export function Input({label, align = 'start', latin, invalid, className, ...pro
   const colours = useColours();
   const direction = useDirection();
   const textAlign = (align === 'start') === (direction === 'ltr') ? 'left' : 'right';
+  // iOS takes this from `writingDirection`, and Android from `direction`.
+  const flow = latin ? 'ltr' : direction;
   return (
     <TextInput
       aria-label={label}
@@ -27,7 +29,7 @@ export function Input({label, align = 'start', latin, invalid, className, ...pro
       placeholderTextColor={colours.muted}
       cursorColor={colours.primary}
       className={twMerge('min-h-11 min-w-0 flex-1 px-0 py-1 font-normal text-[16px]', className)}
-      style={{color: colours[invalid ? 'out' : 'ink'], textAlign, writingDirection: latin ? 'ltr' : direction}}
+      style={{color: colours[invalid ? 'out' : 'ink'], textAlign, direction: flow, writingDirection: flow}}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 
 import {type Glyph, Icon, IconButton, Text} from '@/components/ui';
+import {useSpoken} from '@/hooks/useSpoken';
 import {useCommonWords} from '@/i18n/common';
 
 import {Input, type InputProps} from './Input';
@@ -42,6 +43,7 @@ export function BoxedInput({icon, trail, boxClassName, invalid, onBlur, ...input
 }
 
 export function FieldError({message}: {message: string | undefined}) {
+  useSpoken(message);
   if (!message) return null;
   return (
     <Text variant="caption" colour="out" role="alert" aria-live="polite">

@@ -13,6 +13,7 @@ export function Coin({asset, small, named}: {asset: Asset; small?: boolean; name
     <View
       role="img"
       aria-label={figures.asset(asset)}
+      accessible={named}
       aria-hidden={!named}
       className={twMerge('items-center justify-center rounded-full', small ? 'h-7 w-7' : 'h-[38px] w-[38px]')}
       style={{backgroundColor: COINS[asset]}}>

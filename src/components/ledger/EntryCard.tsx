@@ -1,6 +1,6 @@
 import type {Entry} from '@ayar/core/api/records';
-import type {Asset} from '@ayar/core/ledger/assets';
-import type {Decimal} from '@ayar/core/ledger/decimal';
+import {type Asset, isMetal} from '@ayar/core/ledger/assets';
+import {absolute, type Decimal} from '@ayar/core/ledger/decimal';
 import {dotted} from '@ayar/core/text/figures';
 import {useNavigation} from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -56,9 +56,12 @@ export function EntryCard({entry: {kind, at, staffName, receipt}, party, amounts
       {amounts.map(({asset, amount, balance, passing}, index) => (
         <View key={index} className="flex-row items-center gap-4 ps-1.5">
           <Coin small asset={asset} />
-          <Text variant="caption" className="flex-1">
-            {figures.asset(asset)}
-          </Text>
+          <View className="flex-1">
+            <Text variant="label" className="font-medium">
+              {figures.asset(asset)}
+            </Text>
+            {isMetal(asset) && <Text variant="caption">{figures.mithqal(absolute(amount), receipt.mithqalGrams)}</Text>}
+          </View>
           <View>
             <Text variant="strong" align="end" colour={passing ? 'transfer' : toneOfAmount(amount)}>
               {figures.amount(asset, amount, !passing)}

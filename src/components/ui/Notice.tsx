@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {twMerge} from 'tailwind-merge';
 
 import {useExplain} from '@/api/call';
+import {useSpoken} from '@/hooks/useSpoken';
 import {type Tone, TONES} from '@/theme/colours';
 
 import {type Glyph, Icon} from './Icon';
@@ -26,6 +27,7 @@ export function Notice({
   onPress,
   children,
 }: PropsWithChildren<NoticeProps>) {
+  useSpoken(tone === 'out' ? message : undefined);
   const box = twMerge('justify-center gap-2 rounded-2xl px-3.5 py-2.5', TONES[tone]);
   const content = (
     <>

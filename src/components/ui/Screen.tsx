@@ -2,12 +2,13 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {type PropsWithChildren, type ReactNode, useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useCommonWords} from '@/i18n/common';
 import {useOnline} from '@/store/connection';
 
+import {AboveKeyboard} from './AboveKeyboard';
 import {IconButton} from './Button';
 import {OfflineBanner} from './OfflineBanner';
 import {Awaiting, type Loadable} from './States';
@@ -35,7 +36,7 @@ export function Screen({title, subtitle, actions, footer, list, children}: Props
 
   return (
     <View className="flex-1 bg-background" style={{paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom}}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <AboveKeyboard className="flex-1">
         {!online && <OfflineBanner />}
         <View className="min-h-[72px] flex-row items-center gap-2 px-4 pb-3 pt-4">
           {!isTab && (
@@ -75,7 +76,7 @@ export function Screen({title, subtitle, actions, footer, list, children}: Props
           </ScrollView>
         )}
         {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

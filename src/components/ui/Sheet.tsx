@@ -1,12 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import {type PropsWithChildren, type ReactNode, useEffect, useMemo, useState} from 'react';
-import {Animated, KeyboardAvoidingView, Modal, PanResponder, Pressable, ScrollView, View} from 'react-native';
+import {Animated, Modal, PanResponder, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {DOUBLE_TAP_MS, useAfterPause} from '@/hooks/useAfterPause';
 import {useCommonWords} from '@/i18n/common';
 import {Canvas} from '@/theme/Canvas';
 
+import {AboveKeyboard} from './AboveKeyboard';
 import {IconButton} from './Button';
+import {useSheetTurn} from './sheetTurns';
 import {Text} from './Text';
 
 export interface SheetProps {
@@ -39,19 +42,16 @@ function useSlide(onClose: () => void) {
   return {offset, panHandlers};
 }
 
-/** A bottom sheet, shown for as long as it is mounted. */
-export function Sheet({title, subtitle, onClose, footer, children}: PropsWithChildren<SheetProps>) {
+function OpenSheet({title, subtitle, onClose, footer, children}: PropsWithChildren<SheetProps>) {
   const common = useCommonWords();
   const insets = useSafeAreaInsets();
   const {offset, panHandlers} = useSlide(onClose);
+  const ready = useAfterPause(title, DOUBLE_TAP_MS);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <Canvas>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-scrim" />
-        <KeyboardAvoidingView
-          behavior="padding"
-          className="pointer-events-box-none flex-1 justify-end"
-          style={{paddingTop: insets.top + 24}}>
+        <AboveKeyboard className="pointer-events-box-none flex-1 justify-end" style={{paddingTop: insets.top + 24}}>
           <Animated.View style={{flexShrink: 1, transform: [{translateY: offset}]}}>
             <View
               onAccessibilityEscape={onClose}
@@ -86,8 +86,14 @@ export function Sheet({title, subtitle, onClose, footer, children}: PropsWithChi
               {footer && <View className="gap-2 px-4">{footer}</View>}
             </View>
           </Animated.View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
+        {!ready && <View collapsable={false} className="absolute inset-0" />}
       </Canvas>
     </Modal>
   );
+}
+
+/** A bottom sheet, shown for as long as it is mounted. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  return useSheetTurn(props.onClose) && <OpenSheet {...props} />;
 }

@@ -17,3 +17,4 @@ export * from './Text';
 export * from './Toast';
 export * from './Touch';
 export * from './WriteButton';
+export {closeSheets} from './sheetTurns';

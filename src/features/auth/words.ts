@@ -1,3 +1,5 @@
+import {REFUSALS} from '@ayar/core/text/refusals';
+
 import {defineWords} from '@/i18n/words';
 
 export const useWords = defineWords('auth', {
@@ -33,11 +35,7 @@ export const useWords = defineWords('auth', {
     ar: 'انتهت جلستك. سجّل الدخول لتتابع عملك.',
     ku: 'کاتی دانیشتنەکەت تەواو بوو. بچۆ ژوورەوە بۆ بەردەوامبوون.',
   },
-  revoked: {
-    en: 'You were signed out. Sign in again.',
-    ar: 'تم تسجيل خروجك. سجّل الدخول من جديد.',
-    ku: 'لە هەژمارەکەت کرایتە دەرەوە. دووبارە بچۆ ژوورەوە.',
-  },
+  revoked: REFUSALS.session_revoked,
   serverBack: {
     en: 'The server is back. Sign in to carry on.',
     ar: 'عاد الخادم. سجّل الدخول للمتابعة.',

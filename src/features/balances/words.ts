@@ -8,7 +8,6 @@ export const useWords = defineWords('balances', {
     ar: 'يعرض الذهب بعيار {{karat}}',
     ku: 'زێڕەکە بە عەیاری {{karat}} پیشان دەدات',
   },
-  view: {en: 'View', ar: 'العرض', ku: 'پیشاندان'},
   balances: {en: 'Balances', ar: 'الأرصدة', ku: 'باڵانسەکان'},
   history: {en: 'History', ar: 'السجل', ku: 'مێژوو'},
   statement: {en: 'Statement', ar: 'كشف حساب', ku: 'کەشفی حساب'},
@@ -17,7 +16,6 @@ export const useWords = defineWords('balances', {
     ar: 'الأرصدة والحركات لأي فترة',
     ku: 'باڵانس و جووڵەکان بۆ هەر ماوەیەک',
   },
-  card: {en: 'Client card', ar: 'بطاقة الزبون', ku: 'کارتی کڕیار'},
   archivedNotice: {
     en: 'This client is archived, so no receipt can be issued.',
     ar: 'هذا الزبون مؤرشف، فلا يمكن إصدار وصل له.',

@@ -1,7 +1,6 @@
 import {defineWords} from '@/i18n/words';
 
 export const useWords = defineWords('clients', {
-  scanCard: {en: 'Scan card', ar: 'مسح البطاقة', ku: 'سکانی کارت'},
   search: {en: 'Name, phone or code', ar: 'الاسم أو الهاتف أو الرمز', ku: 'ناو، تەلەفوون یان کۆد'},
   count: {
     en: {one: '1 client', other: '{{shown}} clients'},
@@ -36,7 +35,6 @@ export const useWords = defineWords('clients', {
   recent: {en: 'Recent first', ar: 'الأحدث أولًا', ku: 'نوێترین'},
   name: {en: 'By name', ar: 'حسب الاسم', ku: 'بەپێی ناو'},
   largest: {en: 'Largest holding', ar: 'الأكبر رصيدًا', ku: 'زۆرترین باڵانس'},
-  archived: {en: 'Archived', ar: 'مؤرشف', ku: 'ئەرشیفکراو'},
   showArchived: {en: 'Archived clients', ar: 'الزبائن المؤرشفون', ku: 'کڕیارە ئەرشیفکراوەکان'},
   addClient: {en: 'Add client', ar: 'إضافة زبون', ku: 'زیادکردنی کڕیار'},
   editClient: {en: 'Edit client', ar: 'تعديل الزبون', ku: 'دەستکاریی کڕیار'},

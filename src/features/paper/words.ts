@@ -14,11 +14,9 @@ export const useWords = defineWords('paper', {
     ar: 'حلّ محلّه الوصل {{number}}',
     ku: 'پسوڵەی {{number}} جێی گرتووەتەوە',
   },
-  prices: {en: 'Prices', ar: 'الأسعار', ku: 'نرخەکان'},
   balanceAfter: {en: 'Balance after this receipt', ar: 'الرصيد بعد هذا الوصل', ku: 'باڵانس دوای ئەم پسوڵەیە'},
   clientSignature: {en: "Client's signature", ar: 'توقيع الزبون', ku: 'واژۆی کڕیار'},
   staffSignature: {en: 'Staff signature', ar: 'توقيع الموظف', ku: 'واژۆی کارمەند'},
-  card: {en: 'Client card', ar: 'بطاقة الزبون', ku: 'کارتی کڕیار'},
   cardQr: {en: "The card's QR code", ar: 'رمز QR للبطاقة', ku: 'کۆدی QRی کارتەکە'},
   showAtCounter: {
     en: 'Show this card at the counter',

@@ -5,7 +5,6 @@ import {defineWords} from '@/i18n/words';
 export const useWords = defineWords('receipts', {
   chooseClient: {en: 'Choose a client', ar: 'اختر زبونًا', ku: 'کڕیارێک هەڵبژێرە'},
   chooseRecipient: {en: 'Choose who receives it', ar: 'اختر المستلم', ku: 'وەرگر هەڵبژێرە'},
-  scanCard: {en: 'Scan card', ar: 'مسح البطاقة', ku: 'سکانی کارت'},
   line: {en: 'Line {{number}}', ar: 'السطر {{number}}', ku: 'دێڕی {{number}}'},
   addLine: {en: 'Add a line', ar: 'إضافة سطر', ku: 'زیادکردنی دێڕ'},
   removeLine: {en: 'Remove', ar: 'إزالة', ku: 'لابردن'},
@@ -16,7 +15,6 @@ export const useWords = defineWords('receipts', {
     ku: 'کێ وەریگرت، یان ژمارەی کاغەز. لەسەر پسوڵەکە چاپ دەکرێت.',
   },
   holds: {en: 'Holds {{amount}}', ar: 'الرصيد {{amount}}', ku: 'باڵانس {{amount}}'},
-  result: {en: 'Result', ar: 'الناتج', ku: 'ئەنجام'},
   gives: {en: 'Gives {{amount}}', ar: 'الناتج {{amount}}', ku: 'دەکاتە {{amount}}'},
   swap: {en: 'Swap the sides', ar: 'عكس الاتجاه', ku: 'پێچەوانەکردنەوە'},
   locked: {en: "Today's price, locked", ar: 'سعر اليوم، مثبّت', ku: 'نرخی ئەمڕۆ، جێگیرکراو'},

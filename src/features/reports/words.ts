@@ -9,7 +9,6 @@ export const useWords = defineWords('reports', {
   chooseDay: {en: 'Choose a day', ar: 'اختر يومًا', ku: 'ڕۆژێک هەڵبژێرە'},
   chooseMonth: {en: 'Choose a month', ar: 'اختر شهرًا', ku: 'مانگێک هەڵبژێرە'},
   byDay: {en: 'Receipts by day', ar: 'الوصولات حسب اليوم', ku: 'پسوڵەکان بەپێی ڕۆژ'},
-  view: {en: 'View', ar: 'العرض', ku: 'پیشاندان'},
   byType: {en: 'By type', ar: 'حسب النوع', ku: 'بەپێی جۆر'},
   byAsset: {en: 'By asset', ar: 'حسب الصنف', ku: 'بەپێی سامان'},
   receipts: {en: 'Receipts', ar: 'الوصولات', ku: 'پسوڵەکان'},
@@ -45,10 +44,7 @@ export const useWords = defineWords('reports', {
   toClient: {en: 'To client', ar: 'إلى الزبون', ku: 'بۆ کڕیار'},
   toCode: {en: 'To code', ar: 'رمز المستلم', ku: 'کۆدی وەرگر'},
   toAsset: {en: 'To asset', ar: 'إلى الصنف', ku: 'بۆ سامان'},
-  result: {en: 'Result', ar: 'الناتج', ku: 'ئەنجام'},
   asTyped: {en: 'As typed', ar: 'كما كُتبت', ku: 'وەک نووسراوە'},
-  prices: {en: 'Prices', ar: 'الأسعار', ku: 'نرخەکان'},
-  archived: {en: 'Archived', ar: 'مؤرشف', ku: 'ئەرشیفکراو'},
   valueIn: {
     en: 'Value in {{currency}}, {{date}}',
     ar: 'القيمة ({{currency}})، {{date}}',

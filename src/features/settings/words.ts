@@ -4,7 +4,6 @@ export const useWords = defineWords('settings', {
   thisPhone: {en: 'This phone', ar: 'هذا الهاتف', ku: 'ئەم مۆبایلە'},
   theShop: {en: 'The shop', ar: 'المحل', ku: 'دوکان'},
   account: {en: 'Your account', ar: 'حسابك', ku: 'هەژمارەکەت'},
-  prices: {en: 'Prices', ar: 'الأسعار', ku: 'نرخەکان'},
   changePassword: {en: 'Change password', ar: 'تغيير كلمة المرور', ku: 'گۆڕینی وشەی نهێنی'},
   passwordChanged: {en: 'Password changed', ar: 'تم تغيير كلمة المرور', ku: 'وشەی نهێنی گۆڕدرا'},
   othersSignedOut: {
@@ -39,7 +38,6 @@ export const useWords = defineWords('settings', {
   staffSignedOut: {en: 'Signed out everywhere', ar: 'سُجّل خروجه من كل الأجهزة', ku: 'لە هەموو مۆبایلەکان کرایە دەرەوە'},
   shopChanged: {en: 'Shop settings changed', ar: 'عُدّلت إعدادات المحل', ku: 'ڕێکخستنەکانی دوکان گۆڕدران'},
   shopExported: {en: 'Full export downloaded', ar: 'نُزّل تصدير كامل', ku: 'هەناردەی تەواو داگیرا'},
-  archived: {en: 'Archived', ar: 'مؤرشف', ku: 'ئەرشیفکراو'},
   active: {en: 'Enabled', ar: 'مفعّل', ku: 'چالاک'},
   yes: {en: 'Yes', ar: 'نعم', ku: 'بەڵێ'},
   no: {en: 'No', ar: 'لا', ku: 'نەخێر'},

@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {refresh} from '@/api/queries';
+import {closeSheets} from '@/components/ui';
 import {usePermission} from '@/hooks/usePermission';
 import {useServices} from '@/services';
 import {prefer, usePreferences} from '@/store/preferences';
@@ -33,7 +34,14 @@ export function useLiveUpdates(): void {
     };
   }, [services, queryClient, token]);
 
-  useEffect(() => services.notifier.onOpen(id => navigation.navigate('Correction', {id})), [services, navigation]);
+  useEffect(
+    () =>
+      services.notifier.onOpen(id => {
+        closeSheets();
+        navigation.navigate('Correction', {id});
+      }),
+    [services, navigation],
+  );
 
   const {state: permission, ask} = usePermission('notifications');
   useEffect(() => {

@@ -27,6 +27,7 @@ export async function signIn(services: Services, {email, password}: Credentials)
   try {
     const {token, ...account} = await callerOn(backend)('signIn', {body: {email, password}});
     prefer({email, ...(!usePreferences.getState().languageUnsaved && {language: account.staff.language})});
+    useConnection.setState({lastContactAt: Date.now()});
     beginSession(account, token);
     void keepVerifier(keychain, account.staff.uid, password);
   } catch (error) {

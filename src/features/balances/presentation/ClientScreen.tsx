@@ -37,7 +37,7 @@ export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
   const valuation = latest && valuationOf(client.balances, latest);
   const actions = (
     <>
-      <IconButton icon={QrCode} label={words('card')} onPress={() => navigation.navigate('ClientCard', {id})} />
+      <IconButton icon={QrCode} label={common('card')} onPress={() => navigation.navigate('ClientCard', {id})} />
       {canEdit && <ClientMenu client={client} />}
     </>
   );
@@ -47,7 +47,7 @@ export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
       <DisputeNotices clientId={id} />
       <ReceiptActions client={client} types={RECEIPT_TYPES} />
       <Segmented
-        label={words('view')}
+        label={common('view')}
         options={VIEWS}
         value={view}
         nameOf={option => words(option)}

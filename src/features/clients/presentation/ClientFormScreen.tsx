@@ -33,7 +33,7 @@ function Lookalikes({id, name, phone}: {id?: string; name: string; phone: string
       key={client.id}
       icon={TriangleAlert}
       message={words(same, {
-        client: dotted(figures.name(client.name), codeAndPhone(client, figures), client.archived && words('archived')),
+        client: dotted(figures.name(client.name), codeAndPhone(client, figures), client.archived && common('archived')),
       })}
       onPress={() => navigation.dispatch(StackActions.push('Client', {id: client.id}))}
     />
@@ -63,7 +63,13 @@ export function ClientFormScreen({route}: ScreenProps<'ClientForm'>) {
       subtitle={client ? `${common('code')} ${client.code}` : words('codeLater')}
       footer={<WriteButton title={common('save')} write={id ? update : add} onPress={() => void save()} />}>
       <Card>
-        <FormText control={control} name="name" label={common('name')} autoFocus={!id} autoCapitalize="words" />
+        <FormText
+          control={control}
+          name="name"
+          label={common('name')}
+          autoFocus={!id && !name}
+          autoCapitalize="words"
+        />
         <FormText {...PHONE_FIELD} control={control} name="phone" label={common('phone')} />
         <Lookalikes id={id} name={watch('name')} phone={watch('phone') ?? ''} />
         <FormText optional multiline control={control} name="note" label={common('note')} />

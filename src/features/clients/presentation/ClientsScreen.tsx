@@ -79,7 +79,7 @@ export function ClientsScreen() {
         pill
         variant="secondary"
         icon={ScanLine}
-        title={words('scanCard')}
+        title={common('scanCard')}
         onPress={() => navigation.navigate('Scan', {})}
       />
       {canAdd && (
@@ -96,7 +96,7 @@ export function ClientsScreen() {
           <Text variant="caption">{words('count', {count: matches.length, shown: figures.count(matches.length)})}</Text>
           <ChipButton
             icon={ArrowDownUp}
-            title={dotted(archived && words('archived'), words(order))}
+            title={dotted(archived && common('archived'), words(order))}
             onPress={() => setArranging(true)}
           />
         </Spread>

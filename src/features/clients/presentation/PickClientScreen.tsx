@@ -30,7 +30,7 @@ export function PickClientScreen({navigation, route}: ScreenProps<'PickClient'>)
         <Button
           variant="secondary"
           icon={ScanLine}
-          title={words('scanCard')}
+          title={common('scanCard')}
           className="flex-1"
           onPress={() => navigation.navigate('Scan', {pickAs})}
         />

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import {type PropsWithChildren, useDeferredValue, useMemo, useState} from 'react';
+import {type PropsWithChildren, useMemo, useState} from 'react';
 
 import {Button, EmptyState} from '@/components/ui';
 import type {Side} from '@/navigation/routes';
@@ -15,15 +15,14 @@ import {useWords} from '../words';
 /** Searches the active clients, or the archived ones. `hidden` counts the other kind's matches when there are none. */
 export function useClientSearch(listings: readonly Listing[], archived = false) {
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed);
   const shown = useMemo(() => listings.filter(({client}) => client.archived === archived), [listings, archived]);
   const found = useMemo(() => {
-    const matches = search(shown, query);
+    const matches = search(shown, typed);
     return {
       matches,
-      hidden: matches.length === 0 && shown.length < listings.length ? search(listings, query).length : 0,
+      hidden: matches.length === 0 && shown.length < listings.length ? search(listings, typed).length : 0,
     };
-  }, [listings, shown, query]);
+  }, [listings, shown, typed]);
   return {typed, setTyped, ...found};
 }
 

@@ -1,8 +1,10 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import {useState} from 'react';
+import {View} from 'react-native';
 
 import {useApiPages} from '@/api/queries';
 import {EmptyState, List, Screen, Segmented} from '@/components/ui';
+import {DOUBLE_TAP_MS, useAfterPause} from '@/hooks/useAfterPause';
 import {useCommonWords} from '@/i18n/common';
 import {useCan} from '@/store/session';
 
@@ -18,6 +20,8 @@ export function ApprovalsScreen() {
   const approver = useCan('decideCorrections');
   const [status, setStatus] = useState<(typeof STATUSES)[number]>('pending');
   const {query, items} = useApiPages('listCorrections', {query: {status}});
+  // When a request is decided, the next one's Approve moves up into the same place.
+  const steady = useAfterPause(items.map(({id}) => id).join(), DOUBLE_TAP_MS);
   const count = useDisputes().items.length;
 
   return (
@@ -29,7 +33,11 @@ export function ApprovalsScreen() {
         query={query}
         items={items}
         keyOf={request => request.id}
-        render={request => <CorrectionCard request={request} />}
+        render={request => (
+          <View className={steady ? 'pointer-events-auto' : 'pointer-events-none'}>
+            <CorrectionCard request={request} />
+          </View>
+        )}
         header={
           <Segmented
             label={common('status')}

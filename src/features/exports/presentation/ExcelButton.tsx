@@ -43,9 +43,11 @@ export function useExcel({fileName, compose}: ExcelJob) {
       const sheets = await compose(figures.language, rows => report('reading', rows));
       report('building', sheets[0]?.rows.length ?? 0);
       const [{workbookOf}] = await Promise.all([import('../domain/workbook'), drawn()]);
-      await shareSheet.share(
-        await files.write({name: `${fileName}.xlsx`, mimeType: MIME_TYPE}, workbookOf(sheets, figures.language)),
+      const file = await files.write(
+        {name: `${fileName}.xlsx`, mimeType: MIME_TYPE},
+        workbookOf(sheets, figures.language),
       );
+      if (run === runs.current) await shareSheet.share(file);
     },
   });
 

@@ -10,16 +10,16 @@ import type {PaperDocument} from './document';
 import {group, letterhead, qr, slip, text} from './slip';
 
 export function cardPaper(shop: Shop, {id, name, code}: Client, paper: Paper, language: Language): PaperDocument {
-  const words = useWords.in(language);
+  const [words, common] = [useWords.in(language), useCommonWords.in(language)];
   return slip(
-    {paper, language, title: words('card')},
+    {paper, language, title: common('card')},
     letterhead(shop, language),
     group(
       'ruled centred',
-      text(words('card')),
+      text(common('card')),
       text(figuresIn(language).name(name), 'large'),
       qr(cardCode(id)),
-      text(`${useCommonWords.in(language)('code')} ${code}`, 'large'),
+      text(`${common('code')} ${code}`, 'large'),
       text(words('showAtCounter')),
     ),
   );

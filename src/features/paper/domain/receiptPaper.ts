@@ -60,7 +60,7 @@ export function receiptPaper(
     prices &&
       group(
         'ruled',
-        text(words('prices'), 'bold'),
+        text(common('prices'), 'bold'),
         ...metals.map(metal => fact(figures.assetShort(metal), figures.typedPrice(metal, prices))),
         fact(common('usdToIqd'), figures.rate(prices.usdToIqd)),
       ),

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {AwaitingScreen, Hero, QrCode, Screen, Text} from '@/components/ui';
 import {useClient} from '@/features/clients/data/clients';
+import {useCommonWords} from '@/i18n/common';
 import type {ScreenProps} from '@/navigation/routes';
 import {useAccount} from '@/store/session';
 
@@ -12,11 +13,12 @@ import {PaperPanel} from './PaperButtons';
 
 export function ClientCardScreen({route}: ScreenProps<'ClientCard'>) {
   const words = useWords();
+  const common = useCommonWords();
   const {shop} = useAccount();
   const {client, query} = useClient(route.params.id);
-  if (!client) return <AwaitingScreen title={words('card')} query={query} />;
+  if (!client) return <AwaitingScreen title={common('card')} query={query} />;
   return (
-    <Screen title={words('card')}>
+    <Screen title={common('card')}>
       <Hero className="gap-4 py-6">
         <View>
           <Text colour="mist" align="center">

@@ -7,6 +7,7 @@ import {useExplain} from '@/api/call';
 import {BoxedInput, FieldError, keypadFor} from '@/components/form';
 import {Coin} from '@/components/ledger';
 import {Row, Rows, Segmented, SwitchRow} from '@/components/ui';
+import {TYPING_PAUSE_MS, useAfterPause} from '@/hooks/useAfterPause';
 import {useFigures} from '@/i18n/formats';
 
 import {type PriceEdits, type PriceField, type PriceForm, typePrice} from '../domain/priceForm';
@@ -24,7 +25,9 @@ interface FieldRowProps {
 
 function FieldRow({asset, title, caption, field, decimals, insist, onType}: FieldRowProps) {
   const explain = useExplain();
-  const error = field.refusal && (insist || field.text) ? explain(field.refusal) : undefined;
+  const fault = field.refusal && explain(field.refusal);
+  const lasting = useAfterPause(field.text ? fault : undefined, TYPING_PAUSE_MS);
+  const error = insist ? fault : lasting;
   const input = (
     <BoxedInput
       latin

@@ -4,7 +4,6 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {type PropsWithChildren, useState} from 'react';
-import {Keyboard} from 'react-native';
 
 import {EmptyState, IconButton, Screen, Spinner, WriteButton} from '@/components/ui';
 import {useCommonWords} from '@/i18n/common';
@@ -48,10 +47,6 @@ export function DraftPage({autoFocus = false, onClear, onSaved, children}: Props
     noteIssued(queryClient, receipt);
     onSaved(receipt.id, words('issued', {number: receipt.number}));
   }
-  function preview() {
-    Keyboard.dismiss();
-    setPreviewed(draft.key);
-  }
 
   const plan = planDraft(draft, counter);
   const unpriced = draft.type === 'convert' && !lineContextOf(draft.type, counter).prices;
@@ -74,7 +69,7 @@ export function DraftPage({autoFocus = false, onClear, onSaved, children}: Props
           title={words('preview')}
           refusal={previewed === draft.key ? undefined : plan?.refusal}
           blockedBy={!plan && words(missing)}
-          onPress={preview}
+          onPress={() => setPreviewed(draft.key)}
         />
       }>
       {online ? (

@@ -9,6 +9,7 @@ import {View} from 'react-native';
 
 import {useExplain} from '@/api/call';
 import {ChipButton, IconButton, Text} from '@/components/ui';
+import {TYPING_PAUSE_MS, useAfterPause} from '@/hooks/useAfterPause';
 import {useCommonWords} from '@/i18n/common';
 import {useFigures} from '@/i18n/formats';
 
@@ -62,7 +63,8 @@ export function LineCard(props: LineCardProps) {
   const figures = useFigures();
   const explain = useExplain();
   const {value: line, refusal} = readLine(draft, context);
-  const error = refusal && draft.text.trim() && refusal.code !== 'prices_not_set' ? explain(refusal) : undefined;
+  const fault = refusal && draft.text.trim() && refusal.code !== 'prices_not_set' ? explain(refusal) : undefined;
+  const error = useAfterPause(fault, TYPING_PAUSE_MS);
 
   function sideOf(side: 'from' | 'to', quantity: Decimal | undefined) {
     const typed = draft.typedOn === side;
@@ -102,7 +104,7 @@ export function LineCard(props: LineCardProps) {
           draft.typedOn === 'to'
             ? words('gives', {amount: figures.amount(to.asset, result)})
             : inMithqal(to) && figures.amount(to.asset, result),
-          alsoInMithqal(to, result),
+          alsoInMithqal(draft.typedOn === 'to' ? {...to, unit: 'g'} : to, result),
           to.asset === 'USD'
             ? figures.amount('IQD', valueOf('USD', result, prices).iqd)
             : figures.amount('USD', valueOf(to.asset, result, prices).usd),
@@ -121,7 +123,7 @@ export function LineCard(props: LineCardProps) {
       <LineSide
         {...sideOf('to', result && inMithqal(to) ? gramsToMithqal(result, mithqalGrams) : result)}
         title={common('to')}
-        label={words('result')}
+        label={common('result')}
         echoes={echoes}
       />
     </View>

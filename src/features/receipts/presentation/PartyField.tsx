@@ -6,6 +6,7 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import {Avatar, Card, IconButton, IconTile, Row} from '@/components/ui';
 import {useClient} from '@/features/clients/data/clients';
 import {codeAndPhone} from '@/features/clients/presentation/ClientRow';
+import {useCommonWords} from '@/i18n/common';
 import {useFigures} from '@/i18n/formats';
 import type {Side} from '@/navigation/routes';
 
@@ -13,6 +14,7 @@ import {useWords} from '../words';
 
 export function PartyField({side, clientId, role}: {side: Side; clientId: string | undefined; role?: string}) {
   const words = useWords();
+  const common = useCommonWords();
   const figures = useFigures();
   const navigation = useNavigation();
   const {client} = useClient(clientId);
@@ -31,7 +33,7 @@ export function PartyField({side, clientId, role}: {side: Side; clientId: string
       <IconButton
         bare
         icon={ScanLine}
-        label={dotted(words('scanCard'), role)}
+        label={dotted(common('scanCard'), role)}
         onPress={() => navigation.navigate('Scan', {pickAs: side})}
       />
     </Card>

@@ -7,6 +7,7 @@ import {useEffect, useState} from 'react';
 import {useCall} from '@/api/call';
 import {Refused} from '@/api/client';
 import {refresh} from '@/api/queries';
+import {DOUBLE_TAP_MS} from '@/hooks/useAfterPause';
 import {useServices} from '@/services';
 
 import {saveDraft} from '../data/saving';
@@ -40,7 +41,8 @@ export function usePreview(
     const code = refusal instanceof Refused && refusal.code;
     if (code === 'prices_not_set') onClose();
     if (code !== 'price_changed' && code !== 'mithqal_changed') return;
-    const [{date, latest}, shop] = await Promise.all([call('getTodaysPrices'), call('getShop')]);
+    const doubleTapOver = new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+    const [{date, latest}, shop] = await Promise.all([call('getTodaysPrices'), call('getShop'), doubleTapOver]);
     setOutdated(plan?.lines);
     setTerms({...terms, shop, today: date, latestPrices: latest});
   }

@@ -109,7 +109,7 @@ export function ReportsScreen() {
       {report && <ReportHero report={report} onOpenDay={openDay} />}
       <StaffFilter members={report?.staff ?? []} chosen={member} onChange={setMember} />
       <Segmented
-        label={words('view')}
+        label={common('view')}
         options={VIEWS}
         value={view}
         nameOf={option => words(option)}

@@ -53,7 +53,7 @@ function ActivityCard({deed: {action, subjectName, changes, at, byName}}: {deed:
         .filter(({field, from, to}) => changed || (field !== 'name' && typeof (to ?? from) === 'string'))
         .map(({field, from, to}) => (
           <View key={field} className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="caption">{`${field === 'archived' || field === 'active' ? words(field) : fieldTerm(field, figures.language)}:`}</Text>
+            <Text variant="caption">{`${field === 'archived' ? common(field) : field === 'active' ? words(field) : fieldTerm(field, figures.language)}:`}</Text>
             {changed && (
               <Text variant="caption" className="shrink">
                 {shown(field, from)}

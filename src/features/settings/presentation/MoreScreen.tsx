@@ -58,7 +58,7 @@ function DailyLinks() {
   const {navigate} = useNavigation();
   return (
     <Rows>
-      <LinkRow icon={Coins} title={useWords()('prices')} onPress={() => navigate('Prices', {})} />
+      <LinkRow icon={Coins} title={useCommonWords()('prices')} onPress={() => navigate('Prices', {})} />
       <LinkRow
         icon={ClipboardCheck}
         title={useCorrectionWords()(useCan('decideCorrections') ? 'approvals' : 'myRequests')}
