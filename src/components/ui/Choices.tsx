@@ -14,37 +14,45 @@ interface ChoicesProps<Value> {
   className?: string;
 }
 
-export function Segmented<Value extends string>({
+const LOOKS = {
+  segmented: {
+    group: 'flex-row rounded-[14px] border border-border bg-surface px-[3px]',
+    touch: 'min-w-[22%] shrink grow py-[3px]',
+    face: 'grow justify-center rounded-[11px] px-1.5',
+    text: 'text-[14px]/[22px]',
+  },
+  chips: {
+    group: 'flex-row flex-wrap gap-x-2',
+    touch: 'max-w-full justify-center py-1',
+    face: 'rounded-[20px] border px-3.5 py-[7px]',
+    text: undefined,
+  },
+};
+
+function Choices<Value extends string | null>({
+  look,
   label,
   options,
   value,
   onChange,
   nameOf,
   className,
-}: ChoicesProps<Value>) {
+}: ChoicesProps<Value> & {look: keyof typeof LOOKS}) {
+  const {group, touch, face, text} = LOOKS[look];
+  // Four segments of equal width would not hold the longest Sorani word.
+  const width = look === 'segmented' && options.length < 4 ? {flexBasis: 0} : undefined;
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      className={twMerge('flex-row rounded-[14px] border border-border bg-surface px-[3px]', className)}>
+    <View role="radiogroup" aria-label={label} className={twMerge(group, className)}>
       {options.map(option => (
         <Touch
           key={option}
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          className="min-w-[22%] shrink grow py-[3px]"
-          style={options.length < 4 ? {flexBasis: 0} : undefined}>
-          <View
-            className={twMerge(
-              'grow justify-center rounded-[11px] px-1.5',
-              option === value ? 'bg-primary' : 'bg-surface',
-            )}>
-            <Text
-              variant="label"
-              align="center"
-              colour={option === value ? 'on-primary' : 'ink'}
-              className="text-[14px]/[22px]">
+          className={touch}
+          style={width}>
+          <View className={twMerge(face, option === value ? 'border-primary bg-primary' : 'border-border bg-surface')}>
+            <Text variant="label" align="center" colour={option === value ? 'on-primary' : 'ink'} className={text}>
               {nameOf(option)}
             </Text>
           </View>
@@ -54,37 +62,13 @@ export function Segmented<Value extends string>({
   );
 }
 
+export function Segmented<Value extends string>(props: ChoicesProps<Value>) {
+  return <Choices<Value> look="segmented" {...props} />;
+}
+
 /** Chips stand in for drop-downs: every choice shows, and they wrap. */
-export function Chips<Value extends string | null>({
-  label,
-  options,
-  value,
-  onChange,
-  nameOf,
-  className,
-}: ChoicesProps<Value>) {
-  return (
-    <View role="radiogroup" aria-label={label} className={twMerge('flex-row flex-wrap gap-x-2', className)}>
-      {options.map(option => (
-        <Touch
-          key={option}
-          role="radio"
-          aria-checked={option === value}
-          onPress={() => onChange(option)}
-          className="max-w-full justify-center py-1">
-          <View
-            className={twMerge(
-              'rounded-[20px] border px-3.5 py-[7px]',
-              option === value ? 'border-primary bg-primary' : 'border-border bg-surface',
-            )}>
-            <Text variant="label" align="center" colour={option === value ? 'on-primary' : 'ink'}>
-              {nameOf(option)}
-            </Text>
-          </View>
-        </Touch>
-      ))}
-    </View>
-  );
+export function Chips<Value extends string | null>(props: ChoicesProps<Value>) {
+  return <Choices<Value> look="chips" {...props} />;
 }
 
 /** A small action. It looks slim, but its touch area is full size. */

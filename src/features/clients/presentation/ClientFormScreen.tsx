@@ -21,6 +21,7 @@ const LOOKALIKES_SHOWN = 3;
 
 function Lookalikes({id, name, phone}: {id?: string; name: string; phone: string}) {
   const words = useWords();
+  const common = useCommonWords();
   const figures = useFigures();
   const navigation = useNavigation();
   const {listings} = useListings();
