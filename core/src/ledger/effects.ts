@@ -50,23 +50,28 @@ function flowsOf({type, clientId, toClientId, lines}: Dealing): Flow[] {
 }
 
 function addUp(flows: Flow[]): Effect[] {
-  const totals = new Map<string, {clientId: string; asset: Asset; in: Exact; out: Exact; dip: Exact}>();
-  for (const {clientId, asset, ...flow} of flows) {
-    const total = totals.get(clientId + asset) ?? {clientId, asset, in: ZERO, out: ZERO, dip: ZERO};
-    total.in = total.in.plus(flow.in);
-    total.out = total.out.plus(flow.out);
-    const net = total.in.minus(total.out);
-    if (net.lt(total.dip)) total.dip = net;
-    totals.set(clientId + asset, total);
+  const totals = new Map<string, {clientId: string; asset: Asset} & Record<'in' | 'out' | 'net' | 'dip', Exact>>();
+  for (const flow of flows) {
+    const {clientId, asset} = flow;
+    const holding = asset + clientId;
+    const total = totals.get(holding) ?? {clientId, asset, in: ZERO, out: ZERO, net: ZERO, dip: ZERO};
+    if (flow.in !== '0') total.in = total.in.plus(flow.in);
+    if (flow.out !== '0') total.out = total.out.plus(flow.out);
+    total.net = total.in.minus(total.out);
+    if (total.net.lt(total.dip)) total.dip = total.net;
+    totals.set(holding, total);
   }
-  return [...totals.values()].map(({clientId, asset, ...total}) => ({
-    clientId,
-    asset,
-    in: amountOf(asset, total.in),
-    out: amountOf(asset, total.out),
-    net: amountOf(asset, total.in.minus(total.out)),
-    dip: amountOf(asset, total.dip),
-  }));
+  return [...totals.values()].map(total => {
+    const {clientId, asset} = total;
+    return {
+      clientId,
+      asset,
+      in: amountOf(asset, total.in),
+      out: amountOf(asset, total.out),
+      net: amountOf(asset, total.net),
+      dip: amountOf(asset, total.dip),
+    };
+  });
 }
 
 /** A receipt's effects. Its dips follow the lines in order, so no line spends what a later one brings. */

@@ -1,17 +1,20 @@
 import type {ReportTotals, Vault, VaultMovement} from '../api/records';
 import {tableOf} from '../tableOf';
 import {type Day, daysOf, type Period} from '../text/calendar';
-import {amountOf, type Asset, ASSETS, type Balances, balancesFrom, NO_BALANCES} from './assets';
+import {amountOf, type Asset, ASSETS, type Balances, NO_BALANCES} from './assets';
 import {type Decimal, exact, negate, sum} from './decimal';
 import type {Effect} from './effects';
 import {type Line, lineAmount, RECEIPT_TYPES, type ReceiptType} from './lines';
 import type {Booking} from './receipts';
 
+/** Most of the amounts in a set of balances are zero, and adding one needs no arithmetic. */
+const add = (asset: Asset, a: Decimal, b: Decimal): Decimal =>
+  b === NO_BALANCES[asset] ? a : a === NO_BALANCES[asset] ? b : amountOf(asset, exact(a).plus(b));
+
 /** One figure of some effects, added up by asset. */
 export function totalOf(effects: Effect[], figure: 'in' | 'out' | 'net' | 'dip'): Balances {
   const total = {...NO_BALANCES};
-  for (const effect of effects)
-    total[effect.asset] = amountOf(effect.asset, exact(total[effect.asset]).plus(effect[figure]));
+  for (const effect of effects) total[effect.asset] = add(effect.asset, total[effect.asset], effect[figure]);
   return total;
 }
 
@@ -20,7 +23,7 @@ export const stockMovedBy = ({type, effects}: Pick<Booking, 'type' | 'effects'>)
   type === 'bring' || type === 'take' ? totalOf(effects, 'net') : NO_BALANCES;
 
 export const addBalances = (a: Balances, b: Balances): Balances =>
-  balancesFrom(asset => exact(a[asset]).plus(b[asset]));
+  tableOf(ASSETS, asset => add(asset, a[asset], b[asset]));
 
 /** The shop's own stock coming in or going out. Stock may fall below zero: that is flagged, never blocked. */
 export const ownStockMovedBy = (movement: Line & Pick<VaultMovement, 'direction'>): Balances => ({

@@ -1,4 +1,4 @@
-import type {Client} from '@ayar/core/api/records';
+import type {Client, ClientChanges} from '@ayar/core/api/records';
 import {LIMITS} from '@ayar/core/limits';
 
 import type {Call} from '@/api/client';
@@ -17,6 +17,13 @@ interface Index {
 }
 
 const pieceOf = (client: Client) => Math.floor(Number(client.code) / CLIENTS_PER_PIECE);
+
+const joined = (earlier: ClientChanges, later: ClientChanges): ClientChanges => ({
+  ...later,
+  fresh: earlier.fresh,
+  items: earlier.items.concat(later.items),
+  deletedIds: earlier.deletedIds.concat(later.deletedIds),
+});
 
 /** Keeps the directory in step with the server, and in pieces on the phone. Only changed pieces are written again. */
 export function openDirectory(call: Call, copy: OfflineCopy) {
@@ -52,17 +59,30 @@ export function openDirectory(call: Call, copy: OfflineCopy) {
     await copy.write(INDEX, {cursor, pieces: [...members.keys()]});
   }
 
+  async function take(changes: ClientChanges): Promise<void> {
+    if (changes.fresh) {
+      members.clear();
+      await copy.remove([INDEX, ...(await copy.namesStarting(PIECE))]);
+    }
+    for (const client of [...changes.items, ...changes.deletedIds.flatMap(id => directory.get(id) ?? [])])
+      unsaved.add(file(client));
+    cursor = changes.cursor;
+    directory.apply(changes);
+  }
+
+  /** The first page shows at once, and the others together, since each showing sorts and draws the list again. */
   async function pull(): Promise<void> {
-    for (let more = true; more;) {
-      const changes = await call('getClientChanges', {query: {since: cursor, limit: LIMITS.page.max}});
-      if (changes.fresh) {
-        members.clear();
-        await copy.remove([INDEX, ...(await copy.namesStarting(PIECE))]);
+    const pageAfter = (since?: string) => call('getClientChanges', {query: {since, limit: LIMITS.page.max}});
+    let page = await pageAfter(cursor);
+    await take(page);
+    let rest: ClientChanges | undefined;
+    try {
+      while (page.more) {
+        page = await pageAfter(page.cursor);
+        rest = rest && !page.fresh ? joined(rest, page) : page;
       }
-      for (const client of [...changes.items, ...changes.deletedIds.flatMap(id => directory.get(id) ?? [])])
-        unsaved.add(file(client));
-      ({cursor, more} = changes);
-      directory.apply(changes);
+    } finally {
+      if (rest) await take(rest);
     }
   }
 

@@ -40,7 +40,10 @@ export class Directory {
       this.orders = new Map();
     }
     const outdated = new Set([...items.map(({id}) => id), ...deletedIds].flatMap(id => this.listings.get(id) ?? []));
-    const changed = items.filter(({id}) => !deletedIds.includes(id)).map(listingOf);
+    // A client that changed while pages were being read comes twice, and the later one counts.
+    const latest = new Map(items.map(client => [client.id, client]));
+    for (const id of deletedIds) latest.delete(id);
+    const changed = [...latest.values()].map(listingOf);
     for (const id of deletedIds) this.listings.delete(id);
     for (const listing of changed) this.listings.set(listing.client.id, listing);
 

@@ -8,11 +8,16 @@ export interface Listing {
   name: string;
   loose: string;
   phone: string;
+  /** Everything that a typed number can match, in one string: `#code +phone`, then any digits in the name. */
+  numbers: string;
 }
 
 export function listingOf(client: Client): Listing {
-  const name = nameKey(client.name);
-  return {client, name, loose: looseKey(name), phone: phoneKey(client.phone ?? '')};
+  const [name, phone] = [nameKey(client.name), phoneKey(client.phone ?? '')];
+  const numbers = ['#', client.code, phone && ' +', phone, ' ', /\d/.test(name) ? name.replace(/\D+/g, '_') : ''].join(
+    '',
+  );
+  return {client, name, loose: looseKey(name), phone, numbers};
 }
 
 const [EXACT, SAME_FOLDED, STARTS, CONTAINS, OTHER_SPELLING, NO_MATCH] = [0, 1, 2, 3, 4, 5];
@@ -21,11 +26,16 @@ function rankByNumber(typed: string): (listing: Listing) => number {
   const digits = typed.replace(/\D/g, '');
   // Half of Iraq's country code says nothing yet about which phone is meant.
   const phone = /^(\+|00)(9|96)?$/.test(typed) ? '' : phoneKey(typed);
-  return listing => {
-    const {code} = listing.client;
-    if (code === digits || (phone !== '' && listing.phone === phone)) return EXACT;
-    if (code.startsWith(digits) || (listing.phone !== '' && listing.phone.startsWith(phone))) return STARTS;
-    return listing.phone.includes(digits) || listing.name.includes(digits) ? CONTAINS : NO_MATCH;
+  const [codeStart, phoneStart] = [`#${digits}`, `+${phone}`];
+  const rankOfStart = (numbers: string, start: string) => {
+    const at = numbers.indexOf(start);
+    return at < 0 ? NO_MATCH : numbers[at + start.length] === ' ' ? EXACT : STARTS;
+  };
+  return ({numbers}) => {
+    // The typed digits end in `phone`, so one look rules most clients out.
+    if (numbers.indexOf(phone) < 0) return NO_MATCH;
+    const rank = Math.min(rankOfStart(numbers, codeStart), rankOfStart(numbers, phoneStart));
+    return rank === NO_MATCH && numbers.includes(digits, numbers.indexOf(' ')) ? CONTAINS : rank;
   };
 }
 
@@ -39,7 +49,10 @@ function rankByName(typed: string): (listing: Listing) => number {
     for (let index = 0; index < parts.length; index++) if (!text.includes(parts[index] ?? '')) return false;
     return true;
   };
+  const [longest = ''] = [...looseWords].sort((a, b) => b.length - a.length);
   return listing => {
+    // Every kind of match holds each word's loose spelling, so one look rules most clients out.
+    if (listing.loose.indexOf(longest) < 0) return NO_MATCH;
     const at = listing.name.indexOf(key);
     if (at === 0 && listing.name.length === key.length)
       return listing.client.name.toLowerCase() === typed.toLowerCase() ? EXACT : SAME_FOLDED;
@@ -58,7 +71,10 @@ export function search(listings: readonly Listing[], query: string): readonly Li
   if (!typed) return listings;
   const rank = /^[\d\s+()#.-]+$/.test(typed) ? rankByNumber(typed) : rankByName(typed);
   const ranks = Array.from({length: NO_MATCH}, (): Listing[] => []);
-  listings.forEach(listing => ranks[rank(listing)]?.push(listing));
+  listings.forEach(listing => {
+    const place = rank(listing);
+    if (place !== NO_MATCH) ranks[place]?.push(listing);
+  });
   return ([] as Listing[]).concat(...ranks);
 }
 
