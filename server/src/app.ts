@@ -56,8 +56,9 @@ export function createApp(context: Context, options: AppOptions, announce: Param
     response.setHeader('Cache-Control', 'no-store');
     next();
   });
-  // A reply that fits a few packets arrives no sooner for being compressed.
-  app.use(compression({threshold: '4kb'}));
+  // A reply that fits a few packets, as a write's does, arrives no sooner for being compressed.
+  const compress = compression({threshold: '4kb'});
+  app.use((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next()));
   app.use(express.json({limit: LIMITS.bodyBytes, strict: false, type: () => true}));
 
   const api = createApi(app, context, announce);

@@ -8,7 +8,7 @@ import {serverSettings} from './settings';
 async function main(): Promise<void> {
   const settings = serverSettings(process.env);
   const {SPOT_GOLD_URL: gold, SPOT_SILVER_URL: silver, SPOT_PRICE_PATH: pricePath, HOST: host} = settings;
-  const logger = pino({level: settings.LOG_LEVEL}, destination({sync: false}));
+  const logger = pino({level: settings.LOG_LEVEL}, destination({sync: false, minLength: 4096, periodicFlush: 100}));
 
   const server = await startServer({
     databaseUrl: settings.DATABASE_URL,

@@ -1,5 +1,4 @@
 import {once} from 'node:events';
-import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 
 import {type AppOptions, createApp} from './app';
@@ -8,6 +7,7 @@ import {openDatabase} from './db/database';
 import {applyMigrations} from './db/migrate';
 import {openBus} from './events/bus';
 import {openSwitchboard} from './events/switchboard';
+import {httpServerFor} from './http/listener';
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -33,11 +33,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const db = openDatabase(databaseUrl, options.connections, options.databaseTimeoutMs);
 
   const context = {db, clock, publicUrl};
-  // Longer than a proxy keeps an idle connection, so that it never sends on one that is just closing.
-  const http = createServer({keepAliveTimeout: 75_000});
-  const switchboard = openSwitchboard(http, context);
+  const switchboard = openSwitchboard(context);
   const bus = await openBus(db, databaseUrl, logger, switchboard);
-  http.on('request', createApp(context, options, bus.announce));
+  const http = httpServerFor(createApp(context, options, bus.announce)).on('upgrade', switchboard.answer);
   await once(http.listen(options.port, options.host), 'listening').catch((cause: unknown) => {
     throw new Error('The server cannot listen at HOST and PORT', {cause});
   });

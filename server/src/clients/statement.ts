@@ -1,14 +1,15 @@
 import type {Statement} from '@ayar/core/api/records';
 import type {Parsed, Reply} from '@ayar/core/api/routes';
 import {type Asset, ASSETS, type Balances, NO_BALANCES} from '@ayar/core/ledger/assets';
-import {and, desc, eq, inArray, sql} from 'drizzle-orm';
+import {and, desc, eq, sql} from 'drizzle-orm';
 
 import type {Caller} from '../auth/caller';
 import type {Context} from '../context';
 import type {Queries} from '../db/database';
 import {mapPage} from '../db/paging';
-import {entries, postings} from '../db/schema';
-import {readJournal, spanOf} from '../ledger/journal';
+import {postings} from '../db/schema';
+import {entryAt, readJournal, spanOf} from '../ledger/journal';
+import {readPostings} from '../ledger/postings';
 
 const ofClient = (shopId: string, clientId: string) =>
   and(eq(postings.shopId, shopId), eq(postings.clientId, clientId));
@@ -37,29 +38,18 @@ export async function readStatement(
     balancesAfter(db, shopId, clientId, span.through),
     readJournal(context, shopId, {...query, span, clientId}),
   ]);
-  const moved = await db
-    .select({
-      seq: postings.seq,
-      asset: postings.asset,
-      amount: sql<string>`${postings.amountIn} - ${postings.amountOut}`,
-      balance: postings.balanceAfter,
-    })
-    .from(postings)
-    .where(
-      and(
-        ofClient(shopId, clientId),
-        inArray(
-          postings.seq,
-          page.items.map(row => row.seq),
-        ),
-        query.asset && eq(postings.asset, query.asset),
-      ),
-    );
-  moved.sort((a, b) => ASSETS.indexOf(a.asset) - ASSETS.indexOf(b.asset));
+  const findPosting = await readPostings(
+    db,
+    shopId,
+    page.items.map(({seq}) => ({seq, clientId})),
+  );
 
   const movementsOf = (seq: number) =>
-    moved.filter(row => row.seq === seq).map(({asset, amount, balance}) => ({asset, amount, balance}));
-  return {opening, closing, ...mapPage(page, ({seq, entry}) => ({...entry, movements: movementsOf(seq)}))};
+    (query.asset ? [query.asset] : ASSETS).flatMap(asset => {
+      const posting = findPosting({seq, clientId, asset});
+      return posting ? {asset, amount: posting.net, balance: posting.balanceAfter} : [];
+    });
+  return {opening, closing, ...mapPage(page, ({seq, entry}) => ({movements: movementsOf(seq), ...entry}))};
 }
 
 export async function readHolding(
@@ -68,11 +58,12 @@ export async function readHolding(
   clientId: string,
   asset: Asset,
 ): Promise<Reply<'getHolding'>> {
+  const entry = entryAt(db, shopId, postings.seq);
   const days = await db
-    .selectDistinctOn([entries.day], {date: entries.day, balance: postings.balanceAfter})
+    .selectDistinctOn([entry.day], {date: entry.day, balance: postings.balanceAfter})
     .from(postings)
-    .innerJoin(entries, and(eq(entries.shopId, postings.shopId), eq(entries.seq, postings.seq)))
+    .crossJoinLateral(entry)
     .where(and(ofClient(shopId, clientId), eq(postings.asset, asset)))
-    .orderBy(entries.day, desc(postings.seq));
+    .orderBy(entry.day, desc(postings.seq));
   return {days};
 }

@@ -1,4 +1,5 @@
-import type {Server} from 'node:http';
+import type {IncomingMessage} from 'node:http';
+import type {Duplex} from 'node:stream';
 
 import {EVENTS_PATH, type Topic, TOPICS} from '@ayar/core/api/events';
 import {WebSocketServer} from 'ws';
@@ -7,19 +8,18 @@ import type {Context} from '../context';
 import {PhoneLine} from './phoneLine';
 
 /** The phones that are connected to this process. */
-export function openSwitchboard(server: Server, context: Context) {
+export function openSwitchboard(context: Context) {
   const lines = new Set<PhoneLine>();
   const sockets = new WebSocketServer({noServer: true, path: EVENTS_PATH, maxPayload: 2048});
 
-  server.on('upgrade', (request, stream, head) =>
-    sockets.handleUpgrade(request, stream, head, socket => {
-      const line = new PhoneLine(socket, context);
-      lines.add(line);
-      socket.on('close', () => lines.delete(line));
-    }),
-  );
-
   return {
+    answer(request: IncomingMessage, stream: Duplex, head: Buffer) {
+      sockets.handleUpgrade(request, stream, head, socket => {
+        const line = new PhoneLine(socket, context);
+        lines.add(line);
+        socket.on('close', () => lines.delete(line));
+      });
+    },
     changed(shopId: string, topics: Topic[]) {
       for (const line of lines) if (line.shopId === shopId) line.changed(topics);
     },

@@ -7,7 +7,8 @@ import {readCorrections} from '../corrections/queries';
 import {type Queries, theRow} from '../db/database';
 import {allPages, BATCH_ROWS} from '../db/paging';
 import {shopRecord} from '../db/records';
-import {entries, postings, shops} from '../db/schema';
+import {postings, shops} from '../db/schema';
+import {entryAt} from '../ledger/journal';
 import {readPriceSets} from '../prices/queries';
 import {type Reader, readReceipts} from '../receipts/queries';
 import {readStaff} from '../staff/members';
@@ -17,16 +18,16 @@ import {readMovements} from '../vault/movements';
 async function* allPostings(db: Queries, shopId: string) {
   const {clientId, seq, asset, kind, balanceAfter} = postings;
   const amount = sql<string>`${postings.amountIn} - ${postings.amountOut}`;
+  const entry = entryAt(db, shopId, seq);
   const after = (last?: {clientId: string; seq: number; asset: string}) =>
     db
-      .select({clientId, seq, asset, kind, receiptId: entries.receiptId, at: entries.at, amount, balanceAfter})
+      .select({clientId, seq, asset, kind, receiptId: entry.receiptId, at: entry.at, amount, balanceAfter})
       .from(postings)
-      .innerJoin(entries, and(eq(entries.shopId, postings.shopId), eq(entries.seq, seq)))
+      .crossJoinLateral(entry)
       .where(
         and(
           eq(postings.shopId, shopId),
-          last &&
-            sql`(${postings.shopId}, ${clientId}, ${seq}, ${asset}) > (${shopId}, ${last.clientId}, ${last.seq}, ${last.asset})`,
+          last && sql`(${clientId}, ${seq}, ${asset}) > (${last.clientId}, ${last.seq}, ${last.asset})`,
         ),
       )
       .orderBy(clientId, seq, asset)

@@ -2,7 +2,7 @@ import type {Entry, Page} from '@ayar/core/api/records';
 import {type Asset, type Balances, NO_BALANCES} from '@ayar/core/ledger/assets';
 import type {ReceiptType} from '@ayar/core/ledger/lines';
 import {type Day, type Period, shiftDay} from '@ayar/core/text/calendar';
-import {and, desc, eq, gt, inArray, lte} from 'drizzle-orm';
+import {and, desc, eq, gt, lte, sql, type SQLWrapper} from 'drizzle-orm';
 
 import type {Caller} from '../auth/caller';
 import type {Queries} from '../db/database';
@@ -49,7 +49,14 @@ export async function spanOf(db: Queries, {shop, books}: Caller, {from, to}: Par
   return {after, through: Math.max(after, through)};
 }
 
-const itsReceipt = and(eq(receipts.shopId, entries.shopId), eq(receipts.id, entries.receiptId));
+/** One entry, to join laterally. A plain join would leave PostgreSQL free to read the shop's whole journal for it. */
+export const entryAt = (db: Queries, shopId: string, seq: SQLWrapper) =>
+  db
+    .select()
+    .from(entries)
+    .where(and(eq(entries.shopId, shopId), eq(entries.seq, seq)))
+    .limit(1)
+    .as('entry');
 
 function findSeqs(db: Queries, shopId: string, {span, clientId, staffId, kind, type, asset, ...page}: JournalQuery) {
   const matches = (table: typeof entries | typeof postings) =>
@@ -84,18 +91,21 @@ export async function readJournal(
   query: JournalQuery,
 ): Promise<Page<JournalRow>> {
   const {items: seqs, nextCursor} = await findSeqs(db, shopId, query);
-  const {seq, day, staffId, kind, at, staffName} = entries;
+  const entry = entryAt(db, shopId, sql`wanted`);
+  const {seq, day, staffId, kind, at, staffName} = entry;
   const rows = await db
-    .select({seq, day, staffId, entry: {kind, at, staffName}, receipt: receiptRow})
-    .from(entries)
-    .innerJoin(receipts, itsReceipt)
-    .where(and(eq(entries.shopId, shopId), inArray(seq, seqs)))
-    .orderBy(query.order === 'oldest' ? seq : desc(seq));
+    .select({seq, day, staffId, kind, at, staffName, receipt: receiptRow})
+    .from(sql`unnest(${sql.param(seqs)}::bigint[]) wanted`)
+    .crossJoinLateral(entry)
+    .innerJoin(receipts, and(eq(receipts.shopId, entry.shopId), eq(receipts.id, entry.receiptId)));
+  rows.sort((a, b) => (query.order === 'oldest' ? a.seq - b.seq : b.seq - a.seq));
   return {
     nextCursor,
-    items: rows.map(({receipt, entry, ...row}) => ({
-      ...row,
-      entry: {...entry, receipt: receiptOf(receipt, publicUrl)},
+    items: rows.map(row => ({
+      seq: row.seq,
+      day: row.day,
+      staffId: row.staffId,
+      entry: {kind: row.kind, at: row.at, staffName: row.staffName, receipt: receiptOf(row.receipt, publicUrl)},
     })),
   };
 }

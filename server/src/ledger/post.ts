@@ -19,12 +19,12 @@ const holding = ({clientId, asset}: Effect) => ({client: clientId, asset, slot: 
 function postingsOf({reverses, issues, effects}: Booking) {
   const issued = !reverses ? effects : issues ? effectsOf(issues) : [];
   const posting = (kind: Entry['kind'], effect: Effect, later = '0') => ({
-    ...holding(effect),
     kind,
     back: kind === 'reversal' ? 1 : 0,
     credit: effect.in,
     debit: effect.out,
     later,
+    ...holding(effect),
   });
   const reissued = ({clientId, asset}: Effect) =>
     issued.find(effect => effect.clientId === clientId && effect.asset === asset)?.net;
@@ -83,7 +83,7 @@ export async function post(
     owed: total('net'),
     stock: amountsLiteral(stockMovedBy(booking)),
     postings: JSON.stringify(postingsOf(booking)),
-    changes: JSON.stringify(effects.map((effect, place) => ({...holding(effect), place, net: effect.net}))),
+    changes: JSON.stringify(effects.map((effect, place) => ({place, net: effect.net, ...holding(effect)}))),
     reversedId: reverses?.id,
     issued: issues ? 1 : 0,
     receiptId: issues && id,
@@ -95,14 +95,9 @@ export async function post(
     issuedWith: issues && JSON.stringify(issuedWithOf(issues)),
   });
 
-  const identity = {
-    id,
-    verifyToken,
-    verifyUrl: verifyLink(publicUrl, verifyToken),
-    replacedById: null,
-    replacedByNumber: null,
-  };
-  return written && {receipt: issues && {...identity, ...issues, ...written, status: 'active'}};
+  const verifyUrl = verifyLink(publicUrl, verifyToken);
+  const identity = {id, verifyToken, verifyUrl, status: 'active', replacedById: null, replacedByNumber: null} as const;
+  return written && {receipt: issues && Object.assign(identity, issues, written)};
 }
 
 /** The same for a caller that was read under the shop's lock, whose terms therefore hold. */

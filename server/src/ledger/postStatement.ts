@@ -45,7 +45,7 @@ export const postStatement = prepared(db => {
           last_receipt_at = shop.at
         from shop, (values (${clientId}, ${amounts('clientNet')}, ${amounts('clientDip')}, 0),
                            (${toClientId}, ${amounts('toClientNet')}, ${amounts('toClientDip')}, 1)) as move(id, net, dip, back)
-        where client.shop_id = shop.id and client.id = move.id
+        where client.shop_id = shop.id and client.id in (${clientId}, ${toClientId}) and client.id = move.id
         returning client.id, client.balances`,
   );
   const keyed = step(

@@ -2,22 +2,20 @@ import {amountOf, ASSETS, type Balances, NO_BALANCES} from '@ayar/core/ledger/as
 import {exact} from '@ayar/core/ledger/decimal';
 import {effectsOf, reversalOf} from '@ayar/core/ledger/effects';
 import {addBalances, ownStockMovedBy, stockMovedBy, totalOf} from '@ayar/core/ledger/totals';
-import {and, eq, gt, sql} from 'drizzle-orm';
+import {and, eq, gt} from 'drizzle-orm';
 
 import {readClients} from '../clients/queries';
-import {type Database, type Queries, snapshot, theRow} from '../db/database';
+import {type Database, snapshot, theRow} from '../db/database';
 import {allPages} from '../db/paging';
 import {dayTotals, postings, receipts, shops} from '../db/schema';
 import {type JournalRow, readJournal} from '../ledger/journal';
+import {type FindPosting, readPostings} from '../ledger/postings';
 import {readMovements} from '../vault/movements';
 
-type Posting = typeof postings.$inferSelect;
 type Total = Pick<typeof dayTotals.$inferSelect, 'count' | 'in' | 'out' | 'lastSeq' | 'owedAfter'>;
 
 const NO_TOTAL: Total = {count: 0, in: NO_BALANCES, out: NO_BALANCES, lastSeq: 0, owedAfter: NO_BALANCES};
 
-const postingKey = ({seq, clientId, asset}: Pick<Posting, 'seq' | 'clientId' | 'asset'>) =>
-  `${seq} ${clientId} ${asset}`;
 const totalKey = ({day, type, staffId}: {day: string; type: string; staffId: string}) =>
   `${day}, ${type} by ${staffId}`;
 
@@ -42,7 +40,7 @@ class Replay {
     for (const asset of ASSETS) this.compare(`${what}, ${asset}`, stored[asset], expected[asset]);
   }
 
-  enter({seq, day, staffId, entry: {kind, receipt}}: JournalRow, posted: Map<string, Posting>): void {
+  enter({seq, day, staffId, entry: {kind, receipt}}: JournalRow, findPosting: FindPosting): void {
     const {type, number} = receipt;
     const issued = kind === 'receipt';
     if (issued) {
@@ -60,7 +58,7 @@ class Replay {
       held[asset] = amountOf(asset, exact(held[asset]).plus(effect.net));
       this.balances.set(clientId, held);
 
-      const posting = posted.get(postingKey({seq, clientId, asset}));
+      const posting = findPosting({seq, clientId, asset});
       const what = `${kind} ${number}, ${asset} posting`;
       this.compare(`${what} in`, posting?.amountIn, effect.in);
       this.compare(`${what} out`, posting?.amountOut, effect.out);
@@ -85,19 +83,8 @@ class Replay {
   }
 }
 
-async function postingsOf(db: Queries, shopId: string, rows: JournalRow[]): Promise<Map<string, Posting>> {
-  const touched = rows.flatMap(({seq, entry: {receipt}}) =>
-    [receipt.clientId, receipt.toClientId].map(client => ({seq, client})),
-  );
-  const found = await db
-    .select({posting: postings})
-    .from(postings)
-    .innerJoin(
-      sql`json_to_recordset(${JSON.stringify(touched)}) as touched(seq bigint, client uuid)`,
-      and(eq(postings.shopId, shopId), sql`${postings.clientId} = touched.client and ${postings.seq} = touched.seq`),
-    );
-  return new Map(found.map(({posting}) => [postingKey(posting), posting]));
-}
+const partiesOf = ({seq, entry: {receipt}}: JournalRow) =>
+  [receipt.clientId, receipt.toClientId].flatMap(clientId => (clientId ? {seq, clientId} : []));
 
 /** Recomputes a shop's postings, balances, totals and numbering from its receipts. Returns what differs. */
 export const checkBooks = (database: Database, shopId: string): Promise<string[]> =>
@@ -105,8 +92,8 @@ export const checkBooks = (database: Database, shopId: string): Promise<string[]
     const replay = new Replay();
     const span = {after: 0, through: Number.MAX_SAFE_INTEGER};
     for await (const rows of allPages(page => readJournal({db, publicUrl: ''}, shopId, {...page, span}))) {
-      const posted = await postingsOf(db, shopId, rows);
-      for (const row of rows) replay.enter(row, posted);
+      const findPosting = await readPostings(db, shopId, rows.flatMap(partiesOf));
+      for (const row of rows) replay.enter(row, findPosting);
     }
     for (const number of replay.awaitingReversal)
       replay.faults.push(`receipt ${number}: corrected or void, but never reversed`);

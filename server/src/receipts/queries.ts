@@ -23,13 +23,12 @@ export const receiptRow = {
 
 export type ReceiptRow = Omit<typeof receipts.$inferSelect, 'shopId'> & {replacedBy: Replacement};
 
-export const receiptOf = ({issuedWith, replacedBy, ...row}: ReceiptRow, publicUrl: string): Receipt => ({
-  ...row,
-  ...issuedWith,
-  verifyUrl: verifyLink(publicUrl, row.verifyToken),
-  replacedById: replacedBy?.id ?? null,
-  replacedByNumber: replacedBy?.number ?? null,
-});
+export const receiptOf = ({issuedWith, replacedBy, ...row}: ReceiptRow, publicUrl: string): Receipt =>
+  Object.assign(row, issuedWith, {
+    verifyUrl: verifyLink(publicUrl, row.verifyToken),
+    replacedById: replacedBy?.id ?? null,
+    replacedByNumber: replacedBy?.number ?? null,
+  });
 
 export async function findReceipt(
   {db, publicUrl}: Reader,
