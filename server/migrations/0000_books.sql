@@ -239,7 +239,7 @@ CREATE UNIQUE INDEX "clients_code" ON "clients" USING btree ("shop_id","code") W
 CREATE INDEX "clients_shop_id_revision_index" ON "clients" USING btree ("shop_id","revision") WHERE "clients"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "corrections_shop_id_seq_index" ON "corrections" USING btree ("shop_id","seq") WHERE "corrections"."seq" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "corrections_one_pending" ON "corrections" USING btree ("shop_id","receipt_id") WHERE "corrections"."status" = 'pending';--> statement-breakpoint
-CREATE INDEX "postings_by_holding" ON "postings" USING btree ("shop_id","client_id","asset","seq");--> statement-breakpoint
+CREATE INDEX "postings_by_holding" ON "postings" USING btree ("shop_id","client_id","asset","seq") WHERE "postings"."asset" is not null;--> statement-breakpoint
 CREATE INDEX "postings_by_asset" ON "postings" USING btree ("shop_id","asset","seq") WHERE "postings"."kind" = 'receipt';--> statement-breakpoint
 CREATE UNIQUE INDEX "receipts_number" ON "receipts" USING btree ("shop_id","number") WHERE "receipts"."number" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "receipts_one_replacement" ON "receipts" USING btree ("replaces_id") WHERE "receipts"."replaces_id" is not null;--> statement-breakpoint

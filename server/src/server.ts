@@ -7,7 +7,7 @@ import {openDatabase} from './db/database';
 import {applyMigrations} from './db/migrate';
 import {openBus} from './events/bus';
 import {openSwitchboard} from './events/switchboard';
-import {httpServerFor} from './http/listener';
+import {drainerOf, httpServerFor} from './http/listener';
 
 export interface ServerOptions extends AppOptions {
   databaseUrl: string;
@@ -25,8 +25,6 @@ export interface RunningServer extends Context {
   stop(): Promise<void>;
 }
 
-const GRACE_MS = 15_000;
-
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const {databaseUrl, publicUrl, logger, clock = () => new Date()} = options;
   await applyMigrations(databaseUrl);
@@ -36,19 +34,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const switchboard = openSwitchboard(context);
   const bus = await openBus(db, databaseUrl, logger, switchboard);
   const http = httpServerFor(createApp(context, options, bus.announce)).on('upgrade', switchboard.answer);
+  const drain = drainerOf(http);
   await once(http.listen(options.port, options.host), 'listening').catch((cause: unknown) => {
     throw new Error('The server cannot listen at HOST and PORT', {cause});
   });
 
   async function stop() {
-    const closed = once(http.close(), 'close');
     switchboard.close();
-    http.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-    const sweep = setInterval(() => http.closeIdleConnections(), 50);
-    const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS);
-    await closed;
-    clearInterval(sweep);
-    clearTimeout(deadline);
+    await drain();
     await bus.close();
     await db.$client.end();
   }

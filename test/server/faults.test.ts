@@ -23,6 +23,11 @@ const allReceipts = async () => (await shop.owner('listReceipts', {query: {limit
 const outcomesOf = results => tally(results.map(result => (result.number ? 'saved' : (result.code ?? String(result)))));
 const sortedIds = receipts => receipts.map(({id}) => id).sort();
 
+async function cutConnections() {
+  site.relay.cut();
+  for (const server of site.servers) await eventually(() => site.through(server, {})('health'));
+}
+
 afterEach(async () => {
   const numbers = (await allReceipts()).map(({number}) => number);
   expect(numbers).toEqual(numbers.map((_, index) => index + 1));
@@ -129,7 +134,7 @@ describe('a receipt sent again with its key is neither lost nor doubled', () => 
   }
   const FAULTS = [
     ['a process is killed', killAndRestart],
-    ['the database connections are cut', () => site.relay.cut()],
+    ['the database connections are cut', cutConnections],
   ];
 
   /** As the app does: no answer means asking again, and any answer is final. */
@@ -213,7 +218,7 @@ describe('the server answers 503, and then recovers by itself,', () => {
       expect(await unanswered).toEqual(AWAY);
       await eventually(async () => expect(await rename('Saved')).toMatchObject({status: 200}));
     } finally {
-      site.relay.cut();
+      await cutConnections();
       await impatient.stop();
     }
     const [last] = (await shop.owner('listActivity')).items;

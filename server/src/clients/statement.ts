@@ -15,6 +15,7 @@ const ofClient = (shopId: string, clientId: string) =>
   and(eq(postings.shopId, shopId), eq(postings.clientId, clientId));
 
 async function balancesAfter(db: Queries, shopId: string, clientId: string, seq: number): Promise<Balances> {
+  if (seq === 0) return NO_BALANCES;
   const {rows} = await db.execute<{asset: Asset; balance: string}>(sql`
     select held.asset, last.balance from unnest(${sql.param(ASSETS)}::text[]) held(asset), lateral (
       select ${postings.balanceAfter} as balance from ${postings}

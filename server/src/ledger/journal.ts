@@ -5,7 +5,7 @@ import {type Day, type Period, shiftDay} from '@ayar/core/text/calendar';
 import {and, desc, eq, gt, lte, sql, type SQLWrapper} from 'drizzle-orm';
 
 import type {Caller} from '../auth/caller';
-import type {Queries} from '../db/database';
+import {prepared, type Queries} from '../db/database';
 import {type PageRequest, readPage} from '../db/paging';
 import {dayTotals, entries, postings, receipts} from '../db/schema';
 import {type Reader, receiptOf, receiptRow} from '../receipts/queries';
@@ -50,7 +50,7 @@ export async function spanOf(db: Queries, {shop, books}: Caller, {from, to}: Par
 }
 
 /** One entry, to join laterally. A plain join would leave PostgreSQL free to read the shop's whole journal for it. */
-export const entryAt = (db: Queries, shopId: string, seq: SQLWrapper) =>
+export const entryAt = (db: Queries, shopId: string | SQLWrapper, seq: SQLWrapper) =>
   db
     .select()
     .from(entries)
@@ -84,6 +84,24 @@ function findSeqs(db: Queries, shopId: string, {span, clientId, staffId, kind, t
   return readPage(db.select({cursor: entries.seq, item: entries.seq}).from(entries), {...page, by: entries.seq, where});
 }
 
+const entriesQuery = prepared(db => {
+  const entry = entryAt(db, sql.placeholder('shopId'), sql`wanted`);
+  // It takes the table's own name, which is the one that `receiptRow` reads from.
+  const itsReceipt = db
+    .select()
+    .from(receipts)
+    .where(and(eq(receipts.shopId, entry.shopId), eq(receipts.id, entry.receiptId)))
+    .limit(1)
+    .as('receipts');
+  const {seq, day, staffId, kind, at, staffName} = entry;
+  return db
+    .select({seq, day, staffId, kind, at, staffName, receipt: receiptRow})
+    .from(sql`unnest(${sql.placeholder('seqs')}::bigint[]) wanted`)
+    .crossJoinLateral(entry)
+    .crossJoinLateral(itsReceipt)
+    .prepare('read_entries');
+});
+
 /** A page of the journal: the whole shop's, or the entries that touched one client. */
 export async function readJournal(
   {db, publicUrl}: Reader,
@@ -91,13 +109,7 @@ export async function readJournal(
   query: JournalQuery,
 ): Promise<Page<JournalRow>> {
   const {items: seqs, nextCursor} = await findSeqs(db, shopId, query);
-  const entry = entryAt(db, shopId, sql`wanted`);
-  const {seq, day, staffId, kind, at, staffName} = entry;
-  const rows = await db
-    .select({seq, day, staffId, kind, at, staffName, receipt: receiptRow})
-    .from(sql`unnest(${sql.param(seqs)}::bigint[]) wanted`)
-    .crossJoinLateral(entry)
-    .innerJoin(receipts, and(eq(receipts.shopId, entry.shopId), eq(receipts.id, entry.receiptId)));
+  const rows = await entriesQuery(db).execute({shopId, seqs});
   rows.sort((a, b) => (query.order === 'oldest' ? a.seq - b.seq : b.seq - a.seq));
   return {
     nextCursor,

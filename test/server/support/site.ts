@@ -11,7 +11,7 @@ import {startRelay} from './relay';
 export function withTwoServers(settings = {}) {
   let turn = 0;
   const site = {
-    start: more => site.build.start({DATABASE_URL: site.relay.url, DATABASE_CONNECTIONS: '5', ...settings, ...more}),
+    start: more => site.build.start({DATABASE_URL: site.relay.url, DATABASE_CONNECTIONS: '3', ...settings, ...more}),
     /** Takes the processes in turn, as a load balancer would. */
     backend: {send: request => createHttpBackend(site.servers[turn++ % 2].url).send(request)},
     /** A staff member's calls, all through one process. */

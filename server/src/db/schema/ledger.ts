@@ -104,7 +104,10 @@ export const postings = pgTable(
   },
   table => [
     primaryKey({columns: [table.shopId, table.clientId, table.seq, table.asset]}),
-    index('postings_by_holding').on(table.shopId, table.clientId, table.asset, table.seq),
+    // As with `listIndex`, their conditions keep these two from the queries that the primary key serves.
+    index('postings_by_holding')
+      .on(table.shopId, table.clientId, table.asset, table.seq)
+      .where(sql`${table.asset} is not null`),
     index('postings_by_asset')
       .on(table.shopId, table.asset, table.seq)
       .where(sql`${table.kind} = 'receipt'`),

@@ -14,9 +14,8 @@ export interface Listing {
 
 export function listingOf(client: Client): Listing {
   const [name, phone] = [nameKey(client.name), phoneKey(client.phone ?? '')];
-  const numbers = ['#', client.code, phone && ' +', phone, ' ', /\d/.test(name) ? name.replace(/\D+/g, '_') : ''].join(
-    '',
-  );
+  const digitsInName = name.match(/\d+/g)?.join('_');
+  const numbers = ['#', client.code, phone && ' +', phone, ' ', digitsInName].join('');
   return {client, name, loose: looseKey(name), phone, numbers};
 }
 
