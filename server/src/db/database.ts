@@ -42,7 +42,17 @@ function onceFor<Key extends object, Value>(make: (key: Key) => Value): (key: Ke
   };
 }
 
-const queriesOn = onceFor((client: pg.PoolClient): Queries => drizzle({client, casing: 'snake_case'}));
+/**
+ * pg's callback keeps each result alive until the next full garbage collection. Moved out of the result, the rows of a
+ * long read such as the export are freed batch by batch.
+ */
+const queriesOn = onceFor((client: pg.PoolClient): Queries => {
+  async function query(config: pg.QueryConfig, values: unknown[]) {
+    const {rows, rowCount} = await client.query(config, values);
+    return {rows: rows.splice(0), rowCount};
+  }
+  return drizzle({client: {query} as pg.PoolClient, casing: 'snake_case'});
+});
 
 /** Builds a prepared statement once for each pool or connection that runs it. */
 export const prepared: <Statement>(build: (db: Queries) => Statement) => (db: Queries) => Statement = onceFor;

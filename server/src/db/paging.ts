@@ -36,7 +36,7 @@ export const mapPage = <From, To>({items, nextCursor}: Page<From>, map: (item: F
   nextCursor,
 });
 
-export const BATCH_ROWS = 500;
+export const BATCH_ROWS = 400;
 
 /** Walks a list of any length, oldest first. */
 export async function* allPages<Item>(read: (page: PageRequest) => Promise<Page<Item>>): AsyncGenerator<Item[]> {

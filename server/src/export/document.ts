@@ -14,6 +14,9 @@ import {type Reader, readReceipts} from '../receipts/queries';
 import {readStaff} from '../staff/members';
 import {readMovements} from '../vault/movements';
 
+/** V8 frees a short string at once, but keeps a very long one until a full garbage collection. */
+const ROWS_PER_PIECE = 40;
+
 /** Client by client, each one's postings in the order that they were made. */
 async function* allPostings(db: Queries, shopId: string) {
   const {clientId, seq, asset, kind, balanceAfter} = postings;
@@ -55,8 +58,10 @@ export async function* exportDocument(reader: Reader, shopId: string, exportedAt
     yield `,\n"${name}":[`;
     let separator = '';
     for await (const batch of batches) {
-      yield separator + JSON.stringify(batch).slice(1, -1);
-      separator = ',\n';
+      for (let from = 0; from < batch.length; from += ROWS_PER_PIECE) {
+        yield separator + JSON.stringify(batch.slice(from, from + ROWS_PER_PIECE)).slice(1, -1);
+        separator = ',\n';
+      }
     }
     yield ']';
   }
