@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const forNode = {
   babelrc: false,
   configFile: false,
@@ -20,6 +22,8 @@ const shippedAsSource = [
 
 module.exports = {
   testTimeout: 90_000,
+  // More would come near PostgreSQL's default of 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',

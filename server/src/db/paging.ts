@@ -36,7 +36,8 @@ export const mapPage = <From, To>({items, nextCursor}: Page<From>, map: (item: F
   nextCursor,
 });
 
-export const BATCH_ROWS = 400;
+/** Small enough that a batch is freed young, and a long walk does not grow the heap. */
+export const BATCH_ROWS = 200;
 
 /** Walks a list of any length, oldest first. */
 export async function* allPages<Item>(read: (page: PageRequest) => Promise<Page<Item>>): AsyncGenerator<Item[]> {

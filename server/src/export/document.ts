@@ -5,17 +5,31 @@ import {readActivity} from '../activity/log';
 import {readClients} from '../clients/queries';
 import {readCorrections} from '../corrections/queries';
 import {type Queries, theRow} from '../db/database';
-import {allPages, BATCH_ROWS} from '../db/paging';
+import {allPages, BATCH_ROWS, mapPage, type PageRequest, readPage} from '../db/paging';
 import {shopRecord} from '../db/records';
-import {postings, shops} from '../db/schema';
+import {postings, receipts, shops} from '../db/schema';
 import {entryAt} from '../ledger/journal';
 import {readPriceSets} from '../prices/queries';
-import {type Reader, readReceipts} from '../receipts/queries';
+import {type Reader, receiptOf, receiptRow} from '../receipts/queries';
 import {readStaff} from '../staff/members';
 import {readMovements} from '../vault/movements';
 
 /** V8 frees a short string at once, but keeps a very long one until a full garbage collection. */
-const ROWS_PER_PIECE = 40;
+const ROWS_PER_PIECE = 25;
+
+/**
+ * Receipts as JSON text. Their lines and changes pass through unparsed: V8 interns the short strings that JSON.parse
+ * makes, and millions of amounts would pile up until a full garbage collection.
+ */
+async function receiptTexts({db, publicUrl}: Reader, shopId: string, page: PageRequest) {
+  const unparsed = {lines: sql<never>`${receipts.lines}::text`, changes: sql<never>`${receipts.changes}::text`};
+  const selection = db.select({cursor: receipts.number, item: {...receiptRow, ...unparsed}}).from(receipts);
+  const rows = await readPage(selection, {...page, by: receipts.number, where: eq(receipts.shopId, shopId)});
+  return mapPage(rows, row => {
+    const {lines, changes, ...rest} = receiptOf(row, publicUrl);
+    return `${JSON.stringify(rest).slice(0, -1)},"lines":${lines},"changes":${changes}}`;
+  });
+}
 
 /** Client by client, each one's postings in the order that they were made. */
 async function* allPostings(db: Queries, shopId: string) {
@@ -46,7 +60,7 @@ export async function* exportDocument(reader: Reader, shopId: string, exportedAt
     staff: allPages(page => readStaff(db, shopId, page)),
     clients: allPages(page => readClients(db, shopId, page)),
     priceSets: allPages(page => readPriceSets(db, shopId, page)),
-    receipts: allPages(page => readReceipts(reader, shopId, page)),
+    receipts: allPages(page => receiptTexts(reader, shopId, page)),
     corrections: allPages(page => readCorrections(reader, shopId, page)),
     vaultMovements: allPages(page => readMovements(db, shopId, page)),
     postings: allPostings(db, shopId),
@@ -58,8 +72,9 @@ export async function* exportDocument(reader: Reader, shopId: string, exportedAt
     yield `,\n"${name}":[`;
     let separator = '';
     for await (const batch of batches) {
-      for (let from = 0; from < batch.length; from += ROWS_PER_PIECE) {
-        yield separator + JSON.stringify(batch.slice(from, from + ROWS_PER_PIECE)).slice(1, -1);
+      const texts = batch.map(row => (typeof row === 'string' ? row : JSON.stringify(row)));
+      for (let from = 0; from < texts.length; from += ROWS_PER_PIECE) {
+        yield separator + texts.slice(from, from + ROWS_PER_PIECE).join(',');
         separator = ',\n';
       }
     }

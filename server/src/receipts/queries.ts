@@ -4,7 +4,6 @@ import {found} from '@ayar/core/refusal';
 import {and, eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
 import type {Queries} from '../db/database';
-import {mapPage, type PageRequest, readPage} from '../db/paging';
 import {withoutBookkeeping} from '../db/records';
 import {receipts} from '../db/schema';
 
@@ -45,9 +44,3 @@ export const theReceipt = (shopId: string, id: string) => and(eq(receipts.shopId
 
 export const readReceipt = async (reader: Reader, shopId: string, id: string): Promise<Receipt> =>
   found(await findReceipt(reader, theReceipt(shopId, id)));
-
-export async function readReceipts({db, publicUrl}: Reader, shopId: string, page: PageRequest) {
-  const selection = db.select({cursor: receipts.number, item: receiptRow}).from(receipts);
-  const rows = await readPage(selection, {...page, by: receipts.number, where: eq(receipts.shopId, shopId)});
-  return mapPage(rows, row => receiptOf(row, publicUrl));
-}

@@ -66,6 +66,15 @@ describe('20,000 clients, a thousand of them with the longest texts', () => {
     };
   };
 
+  test('all arrive though the connection drops in mid-load', async () => {
+    const device = memoryDevice();
+    let pages = 0;
+    const phone = await start(device, (...request) => (++pages === 7 ? offline() : server(...request)));
+    await expect(phone.sync()).rejects.toThrow('Offline');
+    await phone.syncAndSave();
+    expect((await start(device, offline)).names()).toHaveLength(20_000);
+  });
+
   test("fit Android's storage, and load again from the server if one piece is damaged", async () => {
     const device = memoryDevice();
     await (await start(device, server)).syncAndSave();

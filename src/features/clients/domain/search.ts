@@ -1,4 +1,5 @@
 import type {Client} from '@ayar/core/api/records';
+import {tableOf} from '@ayar/core/tableOf';
 import {foldDigits} from '@ayar/core/text/digits';
 import {looseKey, nameKey, phoneKey} from '@ayar/core/text/fold';
 
@@ -8,73 +9,70 @@ export interface Listing {
   name: string;
   loose: string;
   phone: string;
-  /** Everything that a typed number can match, in one string: `#code +phone`, then any digits in the name. */
+  /** The code, the phone and any digits in the name: all that a typed number can match. */
   numbers: string;
 }
 
 export function listingOf(client: Client): Listing {
   const [name, phone] = [nameKey(client.name), phoneKey(client.phone ?? '')];
-  const digitsInName = name.match(/\d+/g)?.join('_');
-  const numbers = ['#', client.code, phone && ' +', phone, ' ', digitsInName].join('');
-  return {client, name, loose: looseKey(name), phone, numbers};
+  return {client, name, loose: looseKey(name), phone, numbers: [client.code, phone, name.match(/\d+/g)].join(' ')};
 }
 
-const [EXACT, SAME_FOLDED, STARTS, CONTAINS, OTHER_SPELLING, NO_MATCH] = [0, 1, 2, 3, 4, 5];
+// The two loops below run over every client at each key, on a phone with no JIT, so they call no function of ours for
+// a client that does not match.
 
-function rankByNumber(typed: string): (listing: Listing) => number {
+function byNumber(listings: readonly Listing[], typed: string): Listing[] {
   const digits = typed.replace(/\D/g, '');
   // Half of Iraq's country code says nothing yet about which phone is meant.
   const phone = /^(\+|00)(9|96)?$/.test(typed) ? '' : phoneKey(typed);
-  const [codeStart, phoneStart] = [`#${digits}`, `+${phone}`];
-  const rankOfStart = (numbers: string, start: string) => {
-    const at = numbers.indexOf(start);
-    return at < 0 ? NO_MATCH : numbers[at + start.length] === ' ' ? EXACT : STARTS;
-  };
-  return ({numbers}) => {
-    // The typed digits end in `phone`, so one look rules most clients out.
-    if (numbers.indexOf(phone) < 0) return NO_MATCH;
-    const rank = Math.min(rankOfStart(numbers, codeStart), rankOfStart(numbers, phoneStart));
-    return rank === NO_MATCH && numbers.includes(digits, numbers.indexOf(' ')) ? CONTAINS : rank;
-  };
+  const [exact, starts, contains]: [Listing[], Listing[], Listing[]] = [[], [], []];
+  for (let index = 0, count = listings.length; index < count; index++) {
+    const listing = listings[index] as Listing;
+    // Only digits typed without a 0 or +964 can be a code, and then one look rules most clients out.
+    const at = phone === digits ? listing.numbers.indexOf(digits) : undefined;
+    if (at === -1) continue;
+    if (at === 0) (listing.numbers[digits.length] === ' ' ? exact : starts).push(listing);
+    else if (phone ? listing.phone.indexOf(phone) === 0 : listing.phone)
+      (listing.phone.length === phone.length ? exact : starts).push(listing);
+    else if (listing.numbers.includes(digits)) contains.push(listing);
+  }
+  return exact.concat(starts, contains);
 }
 
-function rankByName(typed: string): (listing: Listing) => number {
+const holdsAll = (text: string, parts: string[]) => parts.every(part => text.includes(part));
+
+function byName(listings: readonly Listing[], typed: string): Listing[] {
   const key = nameKey(typed);
   const words = typed.split(/\s+/).map(nameKey);
   const loose = looseKey(key);
-  const looseWords = words.map(looseKey);
+  const looseWords = words.map(looseKey).sort((a, b) => b.length - a.length);
+  const [longest = '', second = ''] = looseWords;
   const [byWords, byLooseWords] = [words.length > 1, words.length > 1 && looseWords.every(word => word.length > 1)];
-  const holdsAll = (text: string, parts: string[]) => {
-    for (let index = 0; index < parts.length; index++) if (!text.includes(parts[index] ?? '')) return false;
-    return true;
-  };
-  const [longest = ''] = [...looseWords].sort((a, b) => b.length - a.length);
-  return listing => {
-    // Every kind of match holds each word's loose spelling, so one look rules most clients out.
-    if (listing.loose.indexOf(longest) < 0) return NO_MATCH;
+  const found = tableOf(['exact', 'sameFolded', 'starts', 'contains', 'otherSpelling'], (): Listing[] => []);
+  for (let index = 0, count = listings.length; index < count; index++) {
+    const listing = listings[index] as Listing;
+    // Every kind of match holds each word's loose spelling, so a look or two rules most clients out.
+    if (listing.loose.indexOf(longest) < 0 || (second && listing.loose.indexOf(second) < 0)) continue;
     const at = listing.name.indexOf(key);
-    if (at === 0 && listing.name.length === key.length)
-      return listing.client.name.toLowerCase() === typed.toLowerCase() ? EXACT : SAME_FOLDED;
-    if (at === 0) return STARTS;
+    if (at === 0 && listing.name.length > key.length) found.starts.push(listing);
+    else if (at === 0)
+      found[listing.client.name.toLowerCase() === typed.toLowerCase() ? 'exact' : 'sameFolded'].push(listing);
     // People leave out the father's name, or give the names in another order.
-    if (at > 0 || (byWords && holdsAll(listing.name, words))) return CONTAINS;
-    return (loose.length > 1 && listing.loose.includes(loose)) || (byLooseWords && holdsAll(listing.loose, looseWords))
-      ? OTHER_SPELLING
-      : NO_MATCH;
-  };
+    else if (at > 0 || (byWords && holdsAll(listing.name, words))) found.contains.push(listing);
+    else if (
+      (loose.length > 1 && listing.loose.includes(loose)) ||
+      (byLooseWords && holdsAll(listing.loose, looseWords))
+    )
+      found.otherSpelling.push(listing);
+  }
+  return found.exact.concat(found.sameFolded, found.starts, found.contains, found.otherSpelling);
 }
 
 /** The listings that match a name, phone or code: best matches first, and otherwise in the order given. */
 export function search(listings: readonly Listing[], query: string): readonly Listing[] {
   const typed = foldDigits(query).trim();
   if (!typed) return listings;
-  const rank = /^[\d\s+()#.-]+$/.test(typed) ? rankByNumber(typed) : rankByName(typed);
-  const ranks = Array.from({length: NO_MATCH}, (): Listing[] => []);
-  listings.forEach(listing => {
-    const place = rank(listing);
-    if (place !== NO_MATCH) ranks[place]?.push(listing);
-  });
-  return ([] as Listing[]).concat(...ranks);
+  return (/^[\d\s+()#.-]+$/.test(typed) ? byNumber : byName)(listings, typed);
 }
 
 /** Other clients with the same name or phone. They are only pointed out, never merged. */

@@ -37,7 +37,7 @@ export function clientSheets(
       const gold = goldGramsAs('G24', balances);
       const value = prices && valuationOf(balances, prices).total;
       return [
-        ...[code, name, phone, note, archived ? words('archived') : null],
+        ...[code, name, phone, note, archived ? common('archived') : null],
         ...ASSETS.map(asset => amountCell(asset, balances[asset])),
         ...[gold, gramsToMithqal(gold, shop.mithqalGrams)].map(weight => amountCell('G24', weight)),
         ...(value ? [amountCell('USD', value.usd), amountCell('IQD', value.iqd)] : []),

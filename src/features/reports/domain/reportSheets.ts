@@ -77,8 +77,8 @@ export function reportSheets(report: Report, language: Language, {oneStaffMember
       words('asTyped'),
       common('unit'),
       words('toAsset'),
-      words('result'),
-      words('prices'),
+      common('result'),
+      common('prices'),
     ],
     rows: rows.flatMap(({entry: {kind, receipt}, lead: first}) => {
       const {prices} = receipt;
