@@ -94,6 +94,8 @@ test('a failed fetch says so, and a late one does not overwrite typing', async (
   await expect(phone.field('24k')).toHaveValue('138.216');
   await expect(phone.field('Silver')).toHaveValue('2.2');
   await expect(phone.field('Dinars for $100')).toHaveValue('');
+  await phone.tap('Save prices');
+  await expect(phone.alert()).toHaveText('Dollar rate: Enter a number.');
 });
 
 test('one extra zero is asked about before it is saved', async ({shop, phone}) => {

@@ -4,6 +4,7 @@ import {createInterface} from 'node:readline';
 
 import getPort from 'get-port';
 
+import {createScratchDatabase, dropDatabase} from '../../dev/database';
 import {DEMO_PASSWORD, DEMO_STAFF} from '../../dev/demo/logins';
 import {expect, test} from './fixtures';
 
@@ -18,13 +19,14 @@ const nowhere = async () => `postgres://127.0.0.1:${await getPort()}/none`;
 test.describe.configure({mode: 'default', timeout: 180_000});
 
 for (const [name, script, database] of [
-  ['dev', 'dev/start.mts', async () => process.env.TEST_DATABASE_URL],
+  ['dev', 'dev/start.mts', createScratchDatabase],
   ['dev:fake', 'dev/startFake.mts', nowhere],
 ]) {
   test(`npm run ${name} serves the demo shop, with a request waiting, at the address that it prints`, async ({
     phone: {page},
   }) => {
-    const child = spawn(...commandOf(script, await database()));
+    const databaseUrl = await database();
+    const child = spawn(...commandOf(script, databaseUrl));
     const exited = once(child, 'exit');
     try {
       const address = new Promise(resolve =>
@@ -44,6 +46,7 @@ for (const [name, script, database] of [
       await page.close();
       child.kill('SIGINT');
       await exited;
+      if (database === createScratchDatabase) await dropDatabase(databaseUrl);
     }
   });
 }

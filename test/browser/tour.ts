@@ -103,6 +103,7 @@ export async function tour(phone, {language, extreme}, look) {
   await visit('correction-void', choose(corrections, 'void'), () => choose(corrections, 'correct'));
   await tap(corrections, 'send');
   await phone.row(receipts.in(language)('correctionWaiting')).waitFor();
+  await page.getByRole('status').waitFor({state: 'hidden'});
   await visit('client-disputed', back());
 
   await see('new-receipt', tab(common, 'NewReceipt'));

@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {pino} from 'pino';
 
 import {createShop} from '../../server/src/provider/shops';
@@ -14,12 +16,16 @@ export async function startTestServer(options = {}) {
     publicUrl: 'https://ayar.example',
     host: '127.0.0.1',
     port: 0,
+    trustProxy: 1,
     logger: pino({level: 'error'}),
     spotFeed: async metal => (metal === 'gold' ? 4299 : 65.5),
     ...options,
   });
   const url = `http://127.0.0.1:${server.port}`;
-  return {...server, url, backend: createHttpBackend(url), createShop: details => createShop(server, details)};
+  // Suites share a database, and together sign in more often than one address may.
+  const from = {'X-Forwarded-For': `suite-${randomUUID()}`};
+  const backend = {send: request => createHttpBackend(url).send({...request, headers: {...from, ...request.headers}})};
+  return {...server, url, backend, createShop: details => createShop(server, details)};
 }
 
 const STARTERS = {

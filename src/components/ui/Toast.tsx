@@ -37,7 +37,7 @@ export function Toast() {
 
   if (!toast.message) return null;
   return (
-    <View className="pointer-events-none absolute w-full items-center px-6" style={{bottom: insets.bottom + 84}}>
+    <View className="pointer-events-none absolute w-full items-center px-6" style={{top: insets.top + 64}}>
       <View role="status" className="flex-row items-center gap-2 rounded-3xl bg-velvet-raised px-4 py-2.5">
         <Icon glyph={Check} colour="gold" />
         <Text variant="label" colour="white" className="shrink">

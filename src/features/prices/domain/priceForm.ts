@@ -13,10 +13,11 @@ import {
   requote,
   type Spot,
 } from '@ayar/core/ledger/prices';
-import {attempt, type Outcome} from '@ayar/core/refusal';
+import {attempt, type Outcome, Refusal} from '@ayar/core/refusal';
 import {tableOf} from '@ayar/core/tableOf';
 import {groupDigits, priceDigits} from '@ayar/core/text/figures';
 import {parseNumber} from '@ayar/core/text/parseNumber';
+import {fieldTerm} from '@ayar/core/text/terms';
 
 /** Only what a person did. Every other figure on the form is derived from this, so none of it can be overwritten. */
 export interface PriceEdits {
@@ -99,6 +100,19 @@ export function readPriceForm(
 }
 
 export type PriceForm = ReturnType<typeof readPriceForm>;
+
+/** Names a field that stops the form from being saved, since it may be out of sight. */
+export function firstFaultOf({rate, metals}: PriceForm): Refusal | undefined {
+  const metal = rate.refusal ? undefined : METALS.find(name => metals[name].refusal);
+  const {refusal} = metal ? metals[metal] : rate;
+  return (
+    refusal &&
+    new Refusal('invalid_field', ({asset, language}) => ({
+      field: metal ? asset(metal) : fieldTerm('usdToIqd', language),
+      cause: refusal.messageIn(language),
+    }))
+  );
+}
 
 /** The request that saves the form, once every field holds a number. */
 export function priceRequestOf({quote, rates, metals, source}: PriceForm) {

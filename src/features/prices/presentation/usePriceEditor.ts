@@ -11,7 +11,7 @@ import {useApiMutation} from '@/api/queries';
 import {useAccount} from '@/store/session';
 
 import {usePrices} from '../data/prices';
-import {NO_EDITS, priceRequestOf, readPriceForm, withSpot} from '../domain/priceForm';
+import {firstFaultOf, NO_EDITS, priceRequestOf, readPriceForm, withSpot} from '../domain/priceForm';
 
 export function usePriceEditor(onSaved: () => void) {
   const call = useCall();
@@ -45,7 +45,7 @@ export function usePriceEditor(onSaved: () => void) {
     dismissDoubts: () => setStage('refused'),
     spot,
     fetchSpot: () => spot.mutate(undefined, {onSuccess: quote => setEdits(now => withSpot(now, quote, edits))}),
-    write: {busy: write.busy, error: (stage === 'refused' && plan?.refusal) || write.error},
+    write: {busy: write.busy, error: (stage === 'refused' && (plan?.refusal ?? firstFaultOf(form))) || write.error},
     save: () => (!plan?.value ? setStage('refused') : doubts.length > 0 ? setStage('asking') : send()),
     saveAnyway: send,
   };
