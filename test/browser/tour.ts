@@ -70,7 +70,7 @@ export async function tour(phone, {language, extreme}, look) {
   await discard();
 
   await see('client', phone.open(client.code));
-  await visit('client-card', tap(balances, 'card'));
+  await visit('client-card', tap(common, 'card'));
   await see('client-menu', tap(clients, 'menu'));
   await visit('client-archive', tap(clients, 'archive'), close);
   await visit('holding', phone.group(figures.asset('G21')).click());
