@@ -5,7 +5,10 @@ import {chromiumOptions} from './dev/chromium';
 export default defineConfig({
   testDir: 'test/browser',
   outputDir: '.cache/browser-results',
-  projects: [{name: 'checks', testMatch: '*.spec.ts'}, {name: 'pictures', testMatch: 'pictures.ts', timeout: 600_000}],
+  projects: [
+    {name: 'checks', testMatch: '*.spec.ts'},
+    {name: 'pictures', testMatch: 'pictures.ts', timeout: 600_000},
+  ],
   fullyParallel: true,
   workers: '75%',
   timeout: 90_000,
