@@ -23,7 +23,6 @@ export function AmountInput({decimals, ...input}: InputProps & {value: string; d
         latin
         align="end"
         placeholder="0"
-        selectTextOnFocus
         maxFontSizeMultiplier={1}
         keyboardType={keypadFor(decimals)}
         className={size?.className}

@@ -10,12 +10,17 @@ export interface InputProps extends TextInputProps {
   align?: 'start' | 'end';
   /** Numbers, phones and emails run left to right in every language. */
   latin?: boolean;
+  /**
+   * The app wrote this figure, so typing replaces it. Never for typed text: Android selects at its next layout, which
+   * may come in mid-number.
+   */
+  suggested?: boolean;
   invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
 /** The bare field. Unlike a text's, its left and right are physical, so the side is worked out here. */
-export function Input({label, align = 'start', latin, invalid, className, ...props}: InputProps) {
+export function Input({label, align = 'start', latin, suggested, invalid, className, ...props}: InputProps) {
   const colours = useColours();
   const direction = useDirection();
   const textAlign = (align === 'start') === (direction === 'ltr') ? 'left' : 'right';
@@ -25,6 +30,7 @@ export function Input({label, align = 'start', latin, invalid, className, ...pro
     <TextInput
       aria-label={label}
       autoCorrect={false}
+      selectTextOnFocus={Boolean(suggested && props.value)}
       maxFontSizeMultiplier={1.4}
       placeholderTextColor={colours.muted}
       cursorColor={colours.primary}

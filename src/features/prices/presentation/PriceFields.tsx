@@ -31,7 +31,7 @@ function FieldRow({asset, title, caption, field, decimals, insist, onType}: Fiel
   const input = (
     <BoxedInput
       latin
-      selectTextOnFocus
+      suggested={!field.byHand}
       align="end"
       label={title}
       keyboardType={keypadFor(decimals)}

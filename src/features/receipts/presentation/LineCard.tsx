@@ -74,6 +74,7 @@ export function LineCard(props: LineCardProps) {
     return {
       end,
       text,
+      suggested: !typed,
       balances,
       error: typed ? error : undefined,
       onAsset: (asset: LineEnd['asset']) => onChange(withAsset(draft, side, asset)),

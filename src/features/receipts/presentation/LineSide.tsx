@@ -20,6 +20,7 @@ interface LineSideProps {
   balances?: Balances;
   label: string;
   text: string;
+  suggested: boolean;
   /** What the typed number was understood as, a line each. */
   echoes: (string | false | undefined)[];
   error?: string;
@@ -37,6 +38,7 @@ export function LineSide({
   balances,
   label,
   text,
+  suggested,
   echoes,
   error,
   autoFocus,
@@ -68,6 +70,7 @@ export function LineSide({
         <AmountInput
           label={label}
           value={text}
+          suggested={suggested}
           decimals={decimalsOf(asset)}
           invalid={Boolean(error)}
           autoFocus={autoFocus}
