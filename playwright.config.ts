@@ -1,3 +1,5 @@
+import {availableParallelism} from 'node:os';
+
 import {defineConfig} from '@playwright/test';
 
 import {chromiumOptions} from './dev/chromium';
@@ -10,7 +12,7 @@ export default defineConfig({
     {name: 'pictures', testMatch: 'pictures.ts', timeout: 600_000},
   ],
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',
